@@ -1,0 +1,22 @@
+import {defineConfig} from 'vitest/config';
+
+const project = (name, include, test) => ({test: {name, include: [include], ...test}});
+
+export default defineConfig({
+  test: {
+    projects: [
+      project('core', 'core/__tests__/**/*.test.ts', {testTimeout: 60_000}),
+      project('server', 'server/__tests__/**/*.test.ts', {
+        testTimeout: 60_000,
+        // An unusual zone shows up any use of the machine's own.
+        env: {TZ: 'Pacific/Chatham'},
+        expect: {poll: {timeout: 15_000}},
+      }),
+      project('e2e', 'e2e/**/*.test.ts', {
+        testTimeout: 180_000,
+        hookTimeout: 60_000,
+        expect: {poll: {timeout: 20_000}},
+      }),
+    ],
+  },
+});
