@@ -1,0 +1,227 @@
+import {DAY, MINUTE, type DateRange} from '../time/dates';
+import {coverDay, isOnTrip, minutesCovered} from './covers';
+import {counts, type Cover, type Day, type JudgedPunch, type PunchRole, type Reason} from './day';
+import {EXCEPTIONS, type Exception, type Facts, type PunchFact} from './facts';
+import {nearestSite} from './fence';
+import {pairPunches, secondOf} from './pairing';
+import {placePunches, type Trail} from './placing';
+import type {Rulebook} from './rulebook';
+import {lengthOf, without, type Span} from './spans';
+import type {WorkDate} from './workDate';
+
+function locate<P extends PunchFact>(
+  workDate: WorkDate,
+  covers: readonly Cover[],
+  punch: P,
+  role: PunchRole,
+): JudgedPunch<P> {
+  const {lat, lng} = punch;
+  const nearest = lat === null || lng === null ? null : nearestSite(workDate.sites, {lat, lng});
+  const inFence = !nearest || nearest.beyondM <= 0;
+  const onTrip = isOnTrip(workDate, covers, punch.at);
+  return {punch, role, status: inFence || onTrip ? 'normal' : 'outside', inFence, onTrip, nearest};
+}
+
+const cause = (one: JudgedPunch): {punchId: string; at: number; excused: boolean} => ({
+  punchId: one.punch.id,
+  at: secondOf(one),
+  excused: false,
+});
+
+function timeReasons(punches: readonly JudgedPunch[], expected: Span, graceMin: number): Reason[] {
+  const reasons: Reason[] = [];
+  const clocked = punches.filter(one => one.punch.kind !== 'field');
+  const arrival = clocked[0] === punches[0] && clocked.find(one => one.punch.kind === 'in');
+  if (arrival && secondOf(arrival) > expected.start + graceMin * MINUTE) {
+    const minutes = Math.ceil((secondOf(arrival) - expected.start) / MINUTE);
+    reasons.push({exception: 'late', due: expected.start, minutes, ...cause(arrival)});
+  }
+  const departure = clocked.at(-1);
+  if (departure?.punch.kind === 'out' && secondOf(departure) < expected.end) {
+    const minutes = Math.ceil((expected.end - secondOf(departure)) / MINUTE);
+    reasons.push({exception: 'early', due: expected.end, minutes, ...cause(departure)});
+  }
+  return reasons;
+}
+
+function reasonsFor(
+  workDate: WorkDate,
+  punches: readonly JudgedPunch[],
+  expected: Span | null,
+  over: boolean,
+): Reason[] {
+  const reasons = expected ? timeReasons(punches, expected, workDate.version?.graceMin ?? 0) : [];
+  for (const one of punches) {
+    const {punch, role, status, nearest} = one;
+    if (status === 'outside' && nearest && punch.kind !== 'field') {
+      reasons.push({exception: 'outside', nearest, ...cause(one)});
+    }
+    if (role === 'unpaired' && (punch.kind === 'out' || over)) {
+      reasons.push({exception: punch.kind === 'out' ? 'missingIn' : 'missingOut', ...cause(one)});
+    }
+  }
+  if (expected && over && punches.length === 0) {
+    reasons.push({exception: 'absent', excused: false});
+  }
+  return reasons;
+}
+
+function exceptionsIn(reasons: readonly Reason[], excused: boolean): Exception[] {
+  return reasons.length === 0
+    ? []
+    : EXCEPTIONS.filter(name =>
+        reasons.some(one => one.exception === name && one.excused === excused),
+      );
+}
+
+function judgeDay<P extends PunchFact>(
+  workDate: WorkDate,
+  trail: Trail<P> | undefined,
+  facts: Facts<P>,
+  leftOut: (punch: P) => PunchRole | undefined,
+  now: number,
+): Day<P> {
+  const {date, shift} = workDate;
+  const isMember =
+    shift &&
+    facts.stays.some(stay => stay.joinedAt < shift.end && (stay.leftAt ?? Infinity) > shift.start);
+  const dueShift = workDate.working && isMember ? shift : null;
+  const {covers, remaining} = coverDay(workDate, dueShift?.paid ?? [], facts);
+  const [first, last] = [remaining[0], remaining.at(-1)];
+  const expected = first && last ? {start: first.start, end: last.end} : null;
+
+  const punches = (trail?.punches ?? []).map(punch =>
+    locate(workDate, covers, punch, leftOut(punch) ?? 'visit'),
+  );
+  const counted = punches.filter(counts);
+  const stretches = pairPunches(counted, expected?.end ?? null);
+  const open = !workDate.closure && trail?.open && now <= trail.open.until ? trail.open : null;
+  const over = workDate.closure !== null || (now >= workDate.end && !open);
+
+  const reasons = reasonsFor(workDate, counted, expected, over);
+  const minutesOff = {late: 0, early: 0};
+  for (const reason of reasons) {
+    reason.excused = facts.adjustments.some(
+      one => one.date === date && one.target === reason.exception,
+    );
+    if ('minutes' in reason && !reason.excused) {
+      minutesOff[reason.exception] = reason.minutes;
+      const culprit = counted.find(one => one.punch.id === reason.punchId);
+      if (culprit?.status === 'normal') {
+        culprit.status = reason.exception;
+      }
+    }
+  }
+
+  const paid = dueShift?.break ? without(stretches, [dueShift.break]) : stretches;
+  const workedMin = Math.floor(lengthOf(paid) / MINUTE);
+  const expectedMin = dueShift?.nominalMin ?? 0;
+  const leaveMin = minutesCovered(covers, 'leave');
+  const tripMin = minutesCovered(covers, 'trip');
+  return {
+    date,
+    due: dueShift !== null,
+    over,
+    attended: counted.length > 0,
+    fieldDay: counted.some(one => one.punch.kind === 'field'),
+    exceptions: exceptionsIn(reasons, false),
+    excused: exceptionsIn(reasons, true),
+    workedMin,
+    expectedMin,
+    lateMin: minutesOff.late,
+    earlyMin: minutesOff.early,
+    leaveMin,
+    tripMin,
+    shortMin: expected && over ? Math.max(0, expectedMin - workedMin - leaveMin - tripMin) : 0,
+    overtimeMin: shift ? Math.floor(lengthOf(paid, dueShift?.end) / MINUTE) : 0,
+    workDate,
+    expected,
+    punches,
+    stretches,
+    covers,
+    reasons,
+    openSince: open?.since ?? null,
+  };
+}
+
+/**
+ * The one judge: every status and figure, on the server, on the phone and in exports, comes from
+ * here. It gives a day for each date of `range`; `facts` must cover `reachOf(range)`.
+ */
+export function judge<P extends PunchFact>(
+  rulebook: Rulebook,
+  facts: Facts<P>,
+  range: DateRange,
+  now: number,
+): Day<P>[] {
+  const timetable = rulebook.timetable(facts.assignments);
+  const setAside = new Set(facts.adjustments.map(adjustment => adjustment.target));
+  const leftOut = ({id, closureId}: P): PunchRole | undefined => {
+    if (setAside.size > 0 && setAside.has(id)) {
+      return 'setAside';
+    }
+    return closureId && rulebook.setup.closures.some(one => one.id === closureId)
+      ? 'held'
+      : undefined;
+  };
+  const trails = placePunches(timetable, facts.punches, punch => !leftOut(punch));
+  const days: Day<P>[] = [];
+  const lastNumber = timetable.on(range.to).number;
+  for (let number = timetable.on(range.from).number; number <= lastNumber; number++) {
+    days.push(judgeDay(timetable.byNumber(number), trails.get(number), facts, leftOut, now));
+  }
+  return days;
+}
+
+/** The dates around an instant: the work date in which it falls, and the one before. */
+export function rangeAround(
+  rulebook: Rulebook,
+  facts: Pick<Facts, 'assignments'>,
+  at: number,
+): DateRange {
+  const timetable = rulebook.timetable(facts.assignments);
+  const {number, date} = timetable.at(at);
+  return {from: timetable.byNumber(number - 1).date, to: date};
+}
+
+/** The day that a person is living at `now`: the one before, for as long as its in can be closed. */
+export function currentDay<P extends PunchFact>(
+  rulebook: Rulebook,
+  facts: Facts<P>,
+  now: number,
+): Day<P> {
+  const days = judge(rulebook, facts, rangeAround(rulebook, facts, now), now);
+  return days.reduce((before, today) => (before.openSince === null ? today : before));
+}
+
+export interface Verdict<P extends PunchFact = PunchFact> {
+  day: Day<P>;
+  judged: JudgedPunch<P>;
+}
+
+/** A punch's day and its own verdict. If it is not among the facts: what they would be with it. */
+export function judgePunch<P extends PunchFact>(
+  rulebook: Rulebook,
+  facts: Facts<P>,
+  punch: P,
+  now: number,
+): Verdict<P> {
+  const punches = [...facts.punches.filter(other => other.id !== punch.id), punch];
+  for (const day of judge(
+    rulebook,
+    {...facts, punches},
+    rangeAround(rulebook, facts, punch.at),
+    now,
+  )) {
+    const judged = day.punches.find(one => one.punch === punch);
+    if (judged) {
+      return {day, judged};
+    }
+  }
+  throw new Error('A punch lies in the work date of its time or in the one before');
+}
+
+/** The span whose punches and absences can bear on the dates of `range`, in any zone. */
+export function reachOf({from, to}: DateRange): Span {
+  return {start: Date.parse(from) - 3 * DAY, end: Date.parse(to) + 4 * DAY};
+}
