@@ -1,0 +1,17 @@
+import {fileURLToPath} from 'node:url';
+import {build} from 'esbuild';
+
+const path = relative => fileURLToPath(new URL(relative, import.meta.url));
+
+// Our own code is bundled; libraries stay in node_modules, as the root package declares them.
+await build({
+  entryPoints: {workplace: path('src/cli.ts')},
+  outdir: path('../dist/server'),
+  alias: {'@workplace/core': path('../core/src')},
+  packages: 'external',
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  bundle: true,
+  logLevel: 'warning',
+});

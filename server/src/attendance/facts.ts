@@ -1,0 +1,145 @@
+import type {SelectQueryBuilder} from 'kysely';
+import {
+  judge,
+  reachOf,
+  type Absence,
+  type Day,
+  type Facts,
+  type PunchFact,
+  type Stay,
+} from '@workplace/core/attendance';
+import {addDays, type DateRange} from '@workplace/core/time';
+import type {Reader, Sql} from '../db/database';
+import {groupBy} from '../db/grouping';
+import {prepared} from '../db/prepared';
+import type {Tables} from '../db/schema';
+import type {Policy} from './policy';
+import type {AdjustmentRow, PunchRow} from './tables';
+
+interface Scope extends DateRange {
+  companyId: string;
+  start: number;
+  end: number;
+}
+
+type Owned<Row> = Row & {userId: string};
+type Query<Table extends keyof Tables, Row> = (
+  sql: Sql,
+  userIds: readonly string[],
+  scope: Scope,
+) => SelectQueryBuilder<Tables, Table, Owned<Row>>;
+
+const stays: Query<'memberships', Stay> = (sql, userIds, {companyId}) =>
+  sql
+    .selectFrom('memberships')
+    .select(['userId', 'joinedAt', 'leftAt'])
+    .where('userId', 'in', userIds)
+    .where('companyId', '=', companyId);
+
+const punches: Query<'punches', PunchFact> = (sql, userIds, {companyId, start, end}) =>
+  sql
+    .selectFrom('punches')
+    .select(['userId', 'id', 'kind', 'at', 'lat', 'lng', 'closureId'])
+    .where('userId', 'in', userIds)
+    .where('at', '>=', start)
+    .where('at', '<', end)
+    .where('companyId', '=', companyId);
+
+const wholePunches: Query<'punches', PunchRow> = (...args) =>
+  punches(...args)
+    .clearSelect()
+    .selectAll();
+
+const absences: Query<'absences', Absence> = (sql, userIds, {companyId, start, end}) =>
+  sql
+    .selectFrom('absences')
+    .selectAll()
+    .where('userId', 'in', userIds)
+    .where('end', '>', start)
+    .where('start', '<', end)
+    .where('companyId', '=', companyId);
+
+const adjustments: Query<'adjustments', AdjustmentRow> = (sql, userIds, {companyId, from, to}) =>
+  sql
+    .selectFrom('adjustments')
+    .selectAll()
+    .where('userId', 'in', userIds)
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .where('companyId', '=', companyId);
+
+type Loader<Row> = (
+  reader: Reader,
+  userIds: readonly string[],
+  scope: Scope,
+) => Promise<(userId: string) => Row[]>;
+
+/** Runs a query for many people, or its prepared form for the one person of a punch. */
+function loader<Table extends keyof Tables, Row>(query: Query<Table, Row>): Loader<Row> {
+  const forOne = prepared((sql, args: Owned<Scope>) => query(sql, [args.userId], args));
+  return async (reader, userIds, scope) => {
+    const [userId] = userIds;
+    if (userIds.length > 1) {
+      const rows = (await query(reader.sql, userIds, scope).execute()) as Owned<Row>[];
+      return groupBy(rows, row => row.userId);
+    }
+    const rows = userId ? await forOne(reader, {...scope, userId}) : [];
+    return () => rows;
+  };
+}
+
+const loadStays = loader(stays);
+const loadAbsences = loader(absences);
+const loadAdjustments = loader(adjustments);
+
+export interface StoredFacts<P extends PunchFact> extends Facts<P> {
+  /** Undone ones too. */
+  adjustmentHistory: AdjustmentRow[];
+}
+
+type FactsLoader<P extends PunchFact> = (
+  reader: Reader,
+  policy: Policy,
+  userIds: readonly string[],
+  range: DateRange,
+) => Promise<(userId: string) => StoredFacts<P>>;
+
+const factsLoader =
+  <P extends PunchFact>(loadPunches: Loader<P>): FactsLoader<P> =>
+  async (reader, {companyId, assignmentsOf}, userIds, range) => {
+    const scope = {
+      companyId,
+      from: addDays(range.from, -3),
+      to: addDays(range.to, 3),
+      ...reachOf(range),
+    };
+    const staysOf = await loadStays(reader, userIds, scope);
+    const punchesOf = await loadPunches(reader, userIds, scope);
+    const absencesOf = await loadAbsences(reader, userIds, scope);
+    const adjustmentsOf = await loadAdjustments(reader, userIds, scope);
+    return userId => ({
+      assignments: assignmentsOf(userId),
+      stays: staysOf(userId),
+      punches: punchesOf(userId),
+      absences: absencesOf(userId),
+      adjustments: adjustmentsOf(userId).filter(row => row.undoneAt === null),
+      adjustmentHistory: adjustmentsOf(userId),
+    });
+  };
+
+/** What the judge needs for up to a few hundred people, in four queries. */
+export const loadFacts = factsLoader(loader(punches));
+
+/** The same with every column of each punch, for trails and exports. */
+export const loadFullFacts = factsLoader(loader(wholePunches));
+
+/** One person's days. */
+export async function judgeDays(
+  reader: Reader,
+  policy: Policy,
+  userId: string,
+  range: DateRange,
+): Promise<Day[]> {
+  const factsOf = await loadFacts(reader, policy, [userId], range);
+  return judge(policy.rulebook, factsOf(userId), range, Date.now());
+}

@@ -1,0 +1,116 @@
+import {randomInt} from 'node:crypto';
+import type {SelectQueryBuilder} from 'kysely';
+import {refuse} from '@workplace/core';
+import {
+  companiesApi,
+  companyRefusals,
+  INVITE_CODE_LENGTH,
+  type Member,
+} from '@workplace/core/companies';
+import {HOUR, toIso} from '@workplace/core/time';
+import type {Area} from '../area';
+import {spend, type Allowance} from '../db/allowance';
+import type {Reader} from '../db/database';
+import {mapPage, paged} from '../db/paging';
+import {createOnce} from '../db/records';
+import type {Tables} from '../db/schema';
+import {announceMembers, changeMember, endMembership, enrol} from './membership';
+import {membershipsIn, showCompany} from './queries';
+
+/** Without 0, O, 1, I and L, which are mistaken for one another. */
+const INVITE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+const JOIN_TRIES: Allowance = {limit: 20, perMs: HOUR};
+const MEMBERS_PER_PAGE = 1000;
+
+const newInviteCode = (): string =>
+  Array.from({length: INVITE_CODE_LENGTH}, () =>
+    INVITE_ALPHABET.charAt(randomInt(INVITE_ALPHABET.length)),
+  ).join('');
+
+type MemberRow = Omit<Member, 'joinedAt'> & {joinedAt: number};
+
+const membersIn = (
+  reader: Reader,
+  companyId: string,
+): SelectQueryBuilder<Tables, 'memberships' | 'users', MemberRow> =>
+  membershipsIn(reader, companyId)
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['userId', 'name', 'email', 'avatarUrl', 'role', 'superiorId', 'joinedAt']);
+
+const toMember = (row: MemberRow): Member => ({...row, joinedAt: toIso(row.joinedAt)});
+
+export const companies: Area = {
+  routes(serve, {db, areas}) {
+    serve(companiesApi.create, ({actor, body}) =>
+      db.write(tx =>
+        createOnce(tx, {
+          id: body.id,
+          find: id =>
+            tx.sql.selectFrom('companies').selectAll().where('id', '=', id).executeTakeFirst(),
+          isOwn: row =>
+            row.createdBy === actor.userId && row.id === actor.companyId && actor.role === 'admin',
+          create: async id => {
+            const row = {...body, id, inviteCode: newInviteCode(), createdBy: actor.userId};
+            await tx.sql.insertInto('companies').values(row).execute();
+            await enrol(tx, id, actor.userId, 'admin');
+            return row;
+          },
+        }),
+      ),
+    );
+
+    serve(companiesApi.join, async ({actor, body}) => {
+      await db.write(tx => spend(tx, `join:${actor.userId}`, JOIN_TRIES));
+      return db.write(async tx => {
+        const company = await tx.sql
+          .selectFrom('companies')
+          .select('id')
+          .where('inviteCode', '=', body.inviteCode)
+          .executeTakeFirst();
+        if (!company) {
+          throw companyRefusals.unknownInviteCode();
+        }
+        return showCompany(tx, company.id, await enrol(tx, company.id, actor.userId, 'member'));
+      });
+    });
+
+    serve(companiesApi.renewInviteCode, ({actor: {companyId, role}}) =>
+      db.write(async tx => {
+        await tx.sql
+          .updateTable('companies')
+          .set({inviteCode: newInviteCode()})
+          .where('id', '=', companyId)
+          .execute();
+        await announceMembers(tx, companyId);
+        return showCompany(tx, companyId, role);
+      }),
+    );
+
+    serve(companiesApi.members, async ({actor, query}) => {
+      const page = await paged(membersIn(db, actor.companyId), query.cursor, {
+        by: ['users.name', 'users.id'],
+        type: 'text',
+        direction: 'asc',
+        keyOf: row => [row.name, row.userId],
+        size: MEMBERS_PER_PAGE,
+      });
+      return mapPage(page, toMember);
+    });
+
+    serve(companiesApi.updateMember, ({actor: {companyId}, params: {userId}, body}) =>
+      db.write(async tx => {
+        await changeMember(tx, companyId, userId, body);
+        const member = membersIn(tx, companyId).where('userId', '=', userId);
+        return toMember(await member.executeTakeFirstOrThrow());
+      }),
+    );
+
+    serve(companiesApi.removeMember, async ({actor, params: {userId}}) => {
+      if (actor.role !== 'admin' && userId !== actor.userId) {
+        throw refuse.adminOnly();
+      }
+      await db.write(tx => endMembership(tx, areas, actor.companyId, userId));
+      return {};
+    });
+  },
+};

@@ -1,0 +1,102 @@
+import {randomUUID} from 'node:crypto';
+import {companyRefusals, type Role} from '@workplace/core/companies';
+import type {Area} from '../area';
+import type {Transaction} from '../db/database';
+import {found} from '../db/records';
+import {publish} from '../events/publish';
+import {adminIdsOf, memberIdsOf, membershipOf, membershipsIn, requireMembers} from './queries';
+import type {MembershipRow} from './tables';
+
+export async function announceMembers(tx: Transaction, companyId: string): Promise<void> {
+  await publish(tx, await memberIdsOf(tx, companyId), {type: 'member.changed'});
+}
+
+/** Joining the company that one is already in changes nothing, so a lost reply can be retried. */
+export async function enrol(
+  tx: Transaction,
+  companyId: string,
+  userId: string,
+  role: Role,
+): Promise<Role> {
+  await tx.lock(`membership:${userId}`);
+  const held = await membershipOf(tx, userId);
+  if (held?.companyId === companyId) {
+    return held.role;
+  }
+  if (held) {
+    throw companyRefusals.alreadyInCompany();
+  }
+  await tx.sql
+    .insertInto('memberships')
+    .values({id: randomUUID(), companyId, userId, role, joinedAt: Date.now()})
+    .execute();
+  await announceMembers(tx, companyId);
+  return role;
+}
+
+async function lockMember(
+  tx: Transaction,
+  companyId: string,
+  userId: string,
+): Promise<MembershipRow> {
+  await tx.lock(`members:${companyId}`);
+  const member = membershipsIn(tx, companyId).selectAll().where('userId', '=', userId);
+  return found(await member.executeTakeFirst());
+}
+
+async function keepAnAdmin(tx: Transaction, going: MembershipRow): Promise<void> {
+  if (going.role === 'admin' && (await adminIdsOf(tx, going.companyId)).length === 1) {
+    throw companyRefusals.lastAdmin();
+  }
+}
+
+async function refuseCircle(tx: Transaction, userId: string, superiorId: string): Promise<void> {
+  let above: string | null | undefined = superiorId;
+  while (above && above !== userId) {
+    above = (await membershipOf(tx, above))?.superiorId;
+  }
+  if (above) {
+    throw companyRefusals.superiorCircle();
+  }
+}
+
+export async function changeMember(
+  tx: Transaction,
+  companyId: string,
+  userId: string,
+  change: Partial<Pick<MembershipRow, 'role' | 'superiorId'>>,
+): Promise<void> {
+  const member = await lockMember(tx, companyId, userId);
+  const {role, superiorId} = {...member, ...change};
+  if (role !== 'admin') {
+    await keepAnAdmin(tx, member);
+  }
+  if (superiorId) {
+    await requireMembers(tx, companyId, [superiorId]);
+    await refuseCircle(tx, userId, superiorId);
+  }
+  await tx.sql
+    .updateTable('memberships')
+    .set({role, superiorId})
+    .where('id', '=', member.id)
+    .execute();
+  await announceMembers(tx, companyId);
+}
+
+export async function endMembership(
+  tx: Transaction,
+  areas: readonly Area[],
+  companyId: string,
+  userId: string,
+): Promise<void> {
+  const member = await lockMember(tx, companyId, userId);
+  await keepAnAdmin(tx, member);
+  await announceMembers(tx, companyId);
+  const at = Date.now();
+  const memberships = tx.sql.updateTable('memberships');
+  await memberships.set({leftAt: at}).where('id', '=', member.id).execute();
+  await memberships.set({superiorId: null}).where('superiorId', '=', userId).execute();
+  for (const area of areas) {
+    await area.onDeparture?.(tx, {companyId, userId, at});
+  }
+}

@@ -1,0 +1,25 @@
+import type {Role} from '@workplace/core/companies';
+
+export interface CompanyRow {
+  id: string;
+  name: string;
+  timeZone: string;
+  inviteCode: string;
+  createdBy: string;
+}
+
+/** One stay in a company. It is kept after the person leaves, since attendance needs its dates. */
+export interface MembershipRow {
+  id: string;
+  companyId: string;
+  userId: string;
+  role: Role;
+  superiorId: string | null;
+  joinedAt: number;
+  leftAt: number | null;
+}
+
+export interface CompanyTables {
+  companies: CompanyRow;
+  memberships: MembershipRow;
+}

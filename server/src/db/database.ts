@@ -1,0 +1,34 @@
+import type {Kysely} from 'kysely';
+import type {Tables} from './schema';
+
+export type Sql = Kysely<Tables>;
+
+/** Anything that can be queried: the database (committed data only) or a transaction. */
+export interface Reader {
+  readonly dialect: 'sqlite' | 'postgres';
+  readonly sql: Sql;
+}
+
+export type Channel = 'events' | 'mail';
+export type Listener = (channel: Channel, payload: string) => void;
+
+export interface Transaction extends Reader {
+  /**
+   * Waits until no other transaction holds `key`. Take it before a read that decides a write.
+   * SQLite runs one write at a time, so only PostgreSQL shows a missing lock.
+   * Shared holders wait only for an exclusive one.
+   */
+  lock(key: string, mode?: 'shared'): Promise<void>;
+  /** Tells the listeners of every server process, if and when the transaction commits. */
+  signal(channel: Channel, payload: string): Promise<void>;
+}
+
+export interface Database extends Reader {
+  /**
+   * Runs `work` atomically and resolves once it is on disk. `work` must await nothing but `tx`:
+   * other writes wait for it, and a nested `write` would wait for ever.
+   */
+  write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  listen(listener: Listener): void;
+  close(): Promise<void>;
+}

@@ -1,0 +1,81 @@
+import {mkdir} from 'node:fs/promises';
+import path from 'node:path';
+import {HOUR, MINUTE, SECOND} from '@workplace/core/time';
+import type {Context} from '../area';
+import {repeat, type Worker} from '../jobs';
+import {writeDurably} from '../media/store';
+import type {Settings} from '../settings';
+import type {Mail} from './queue';
+import type {MailRow} from './tables';
+
+const POLL_MS = 5 * SECOND;
+/** How long other processes leave a mail to the one that is sending it. */
+const LEASE_MS = 5 * MINUTE;
+
+async function transmit(settings: Settings, {id, message}: MailRow): Promise<void> {
+  const {default: nodemailer} = await import('nodemailer');
+  const mail = {...(JSON.parse(message) as Mail), from: settings.mailFrom};
+  if (settings.smtpUrl) {
+    const patience = {connectionTimeout: 15 * SECOND, socketTimeout: MINUTE};
+    await nodemailer.createTransport({url: settings.smtpUrl, ...patience}).sendMail(mail);
+    return;
+  }
+  const outbox = path.join(settings.dataDir, 'outbox');
+  const sent = await nodemailer
+    .createTransport({streamTransport: true, buffer: true})
+    .sendMail(mail);
+  await mkdir(outbox, {recursive: true});
+  await writeDurably(path.join(outbox, `${Date.now()}-${id}.eml`), sent.message as Buffer);
+}
+
+async function claimNext({db}: Context): Promise<MailRow | undefined> {
+  const now = Date.now();
+  const due = await db.sql
+    .selectFrom('mails')
+    .select('id')
+    .where('nextTryAt', '<=', now)
+    .orderBy('nextTryAt')
+    .limit(1)
+    .executeTakeFirst();
+  return (
+    due &&
+    db.write(({sql}) =>
+      sql
+        .updateTable('mails')
+        .set(row => ({nextTryAt: now + LEASE_MS, attempts: row('attempts', '+', 1)}))
+        .where('id', '=', due.id)
+        .where('nextTryAt', '<=', now)
+        .returningAll()
+        .executeTakeFirst(),
+    )
+  );
+}
+
+async function attempt({db, log, settings}: Context, mail: MailRow): Promise<void> {
+  try {
+    if (mail.giveUpAt > Date.now()) {
+      await transmit(settings, mail);
+    } else {
+      log.error(`Mail ${mail.id} was given up after ${mail.attempts - 1} tries`);
+    }
+  } catch (error) {
+    log.warn(`Mail ${mail.id} will be tried again: ${String(error)}`);
+    const nextTryAt = Date.now() + Math.min(HOUR, POLL_MS * 2 ** (mail.attempts - 1));
+    await db.write(({sql}) =>
+      sql.updateTable('mails').set({nextTryAt}).where('id', '=', mail.id).execute(),
+    );
+    return;
+  }
+  await db.write(({sql}) => sql.deleteFrom('mails').where('id', '=', mail.id).execute());
+}
+
+/** Sends queued mail by SMTP, or to the outbox folder, backing off while that fails. */
+export function startMailer(context: Context): Worker {
+  const worker = repeat(context, POLL_MS, async () => {
+    for (let mail = await claimNext(context); mail; mail = await claimNext(context)) {
+      await attempt(context, mail);
+    }
+  });
+  context.db.listen(channel => channel === 'mail' && worker.wake());
+  return worker;
+}

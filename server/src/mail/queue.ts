@@ -1,0 +1,29 @@
+import {randomUUID} from 'node:crypto';
+import {DAY} from '@workplace/core/time';
+import type {Transaction} from '../db/database';
+
+export interface Attachment {
+  filename: string;
+  content: string;
+  encoding: 'base64';
+}
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  attachments?: Attachment[];
+}
+
+/** Stores a mail with the rest of the transaction. It is tried until sent or until `giveUpAt`. */
+export async function queueMail(
+  tx: Transaction,
+  mail: Mail,
+  giveUpAt: number = Date.now() + 30 * DAY,
+): Promise<void> {
+  await tx.sql
+    .insertInto('mails')
+    .values({id: randomUUID(), message: JSON.stringify(mail), attempts: 0, nextTryAt: 0, giveUpAt})
+    .execute();
+  await tx.signal('mail', '');
+}
