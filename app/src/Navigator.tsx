@@ -1,0 +1,134 @@
+import {useEffect, useMemo, type ComponentType, type ReactNode} from 'react';
+import {StatusBar, StyleSheet} from 'react-native';
+import {createDrawerNavigator, type DrawerContentComponentProps} from '@react-navigation/drawer';
+import {
+  DarkTheme,
+  DefaultTheme,
+  DrawerActions,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+import {useTranslation} from 'react-i18next';
+import {
+  AUDIENCES,
+  GROUPS,
+  MenuContext,
+  stackNameOf,
+  useMenu,
+  type AreaStack,
+  type Menu,
+} from 'layouts/area';
+import {DrawerContent} from 'layouts/DrawerContent';
+import {useWide} from 'lib/useWide';
+import {areas} from 'screens/areas';
+import {useMeInStep} from 'services/accounts';
+import {pushGateway} from 'services/push';
+import {useMe} from 'store';
+import {colors, isDark} from 'theme';
+import {linksFor} from './links';
+
+const Drawer = createDrawerNavigator();
+const Stack = createStackNavigator();
+
+const baseTheme = isDark ? DarkTheme : DefaultTheme;
+const theme = {
+  ...baseTheme,
+  colors: {...baseTheme.colors, background: colors.ground, card: colors.card, border: colors.line},
+};
+
+const allStacks = GROUPS.flatMap(group =>
+  areas.flatMap(area => area.stacks).filter(stack => stack.group === group),
+);
+
+/** Every stack knows every screen, so a customer opened from Home goes back to Home. */
+function AreaNavigator({root}: Pick<AreaStack, 'root'>): ReactNode {
+  const screens = useMenu().stacks.flatMap(stack => Object.entries(stack.screens));
+  return (
+    <Stack.Navigator
+      initialRouteName={root}
+      screenOptions={{headerShown: false, cardStyle: styles.card}}>
+      {screens.map(([name, {component}]) => (
+        <Stack.Screen key={name} name={name} component={component as ComponentType} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+const drawerContent = ({state}: DrawerContentComponentProps): ReactNode => (
+  <DrawerContent current={state.routes[state.index]?.name} />
+);
+
+/** The app for a signed-in user. */
+export function Navigator(): ReactNode {
+  const {t} = useTranslation();
+  const me = useMe();
+  const wide = useWide();
+  const container = useNavigationContainerRef();
+  const stacks = useMemo(() => allStacks.filter(stack => AUDIENCES[stack.audience](me)), [me]);
+  const {linking, targetOf} = useMemo(() => linksFor(stacks), [stacks]);
+  const menu = useMemo<Menu>(
+    () => ({
+      stacks,
+      openStack(root) {
+        const drawer = container.getRootState();
+        const isCurrent = drawer?.routes[drawer.index]?.name === stackNameOf(root);
+        container.dispatch(
+          isCurrent ? StackActions.popTo(root) : DrawerActions.jumpTo(stackNameOf(root)),
+        );
+        container.dispatch(DrawerActions.closeDrawer());
+      },
+      openLink(link) {
+        const target = targetOf(link);
+        if (target) {
+          container.dispatch(StackActions.push(target.name, target.params));
+        }
+      },
+    }),
+    [container, stacks, targetOf],
+  );
+
+  useMeInStep();
+  useEffect(() => pushGateway.register(me.id), [me.id]);
+
+  return (
+    <MenuContext.Provider value={menu}>
+      <StatusBar barStyle="light-content" />
+      <NavigationContainer
+        ref={container}
+        theme={theme}
+        linking={linking}
+        documentTitle={{formatter: () => t('common.appName')}}>
+        <Drawer.Navigator
+          drawerContent={drawerContent}
+          screenOptions={{
+            headerShown: false,
+            popToTopOnBlur: true,
+            drawerType: wide ? 'permanent' : 'front',
+            drawerStyle: styles.drawer,
+            overlayAccessibilityLabel: t('common.close'),
+          }}>
+          {stacks.map(({root}) => (
+            <Drawer.Screen key={root} name={stackNameOf(root)}>
+              {() => <AreaNavigator root={root} />}
+            </Drawer.Screen>
+          ))}
+        </Drawer.Navigator>
+        <Backgrounds />
+      </NavigationContainer>
+    </MenuContext.Provider>
+  );
+}
+
+/** Mounted after the navigators, so that a notification that launched the app has somewhere to go. */
+function Backgrounds(): ReactNode {
+  const {openLink} = useMenu();
+  useEffect(() => pushGateway.onOpen(openLink), [openLink]);
+  return areas.map(({Background}, index) => Background && <Background key={index} />);
+}
+
+const styles = StyleSheet.create({
+  card: {flex: 1},
+  drawer: {width: 280, borderTopRightRadius: 0, borderBottomRightRadius: 0},
+});

@@ -1,0 +1,78 @@
+import type {ReactNode} from 'react';
+import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, radius, space} from 'theme';
+import {IconButton} from './IconButton';
+import {Stack} from './Stack';
+import {Text} from './Text';
+import {Toasts} from './Toasts';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  /** Buttons, which stay in view above the keyboard. */
+  footer?: ReactNode;
+  /** For content that scrolls by itself, such as a long list. */
+  tall?: boolean;
+  children?: ReactNode;
+}
+
+/** A bottom sheet. Render it only while it is open. */
+export function Sheet({title, onClose, footer, tall, children}: Props): ReactNode {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, {paddingTop: insets.top + space(6)}]}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={[styles.sheet, tall && styles.tall, {paddingBottom: insets.bottom}]}>
+          <Stack row style={styles.heading}>
+            <Text role="heading" bold size="heading" style={styles.tall}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Stack>
+          {tall ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
+        </View>
+      </KeyboardAvoidingView>
+      <Toasts />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim},
+  sheet: {
+    width: '100%',
+    maxWidth: 560,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.large,
+    borderTopRightRadius: radius.large,
+    backgroundColor: colors.card,
+  },
+  tall: {flex: 1},
+  heading: {paddingLeft: space(4), paddingRight: space(1), paddingVertical: space(2)},
+  body: {gap: space(3), paddingHorizontal: space(4), paddingBottom: space(4)},
+  footer: {padding: space(4), paddingTop: space(2)},
+});

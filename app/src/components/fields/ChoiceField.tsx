@@ -1,0 +1,90 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {colors, radius, space} from 'theme';
+import {Stack} from '../Stack';
+import {Tap} from '../Tap';
+import {Text} from '../Text';
+import {toggled, type FieldProps, type Option} from './field';
+import {FieldFrame} from './FieldFrame';
+
+interface PillProps {
+  label: string;
+  selected: boolean;
+  role?: 'radio' | 'checkbox';
+  onPress(): void;
+}
+
+/** One choice among a few, also for filters. */
+export function Pill({label, selected, role = 'radio', onPress}: PillProps): ReactNode {
+  return (
+    <Tap
+      role={role}
+      aria-checked={selected}
+      onPress={onPress}
+      style={[styles.pill, selected && styles.selected]}>
+      <Text centered bold={selected} ink={selected ? 'warn' : 'text'}>
+        {label}
+      </Text>
+    </Tap>
+  );
+}
+
+type Props<Value, Chosen> = NoInfer<FieldProps<Chosen>> & {options: readonly Option<Value>[]};
+
+export function ChoiceField<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  ...frame
+}: Props<Value, Value>): ReactNode {
+  return (
+    <FieldFrame {...frame}>
+      <Stack row wrap role="radiogroup" aria-label={frame.label}>
+        {options.map(option => (
+          <Pill
+            key={option.value}
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Stack>
+    </FieldFrame>
+  );
+}
+
+export function MultiChoiceField<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  ...frame
+}: Props<Value, Value[]>): ReactNode {
+  const chosen = value ?? [];
+  return (
+    <FieldFrame {...frame}>
+      <Stack row wrap role="group" aria-label={frame.label}>
+        {options.map(option => (
+          <Pill
+            key={option.value}
+            role="checkbox"
+            label={option.label}
+            selected={chosen.includes(option.value)}
+            onPress={() => onChange(toggled(chosen, option.value))}
+          />
+        ))}
+      </Stack>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: '100%',
+    paddingHorizontal: space(3.5),
+    borderWidth: 1,
+    borderRadius: radius.round,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  selected: {borderColor: colors.accent, backgroundColor: colors.tones.warn.ground},
+});

@@ -1,0 +1,74 @@
+import {useState, type ReactNode} from 'react';
+import {FlashList} from '@shopify/flash-list';
+import {useTranslation} from 'react-i18next';
+import {colors} from 'theme';
+import {Button} from '../Button';
+import {EmptyState} from '../EmptyState';
+import {Icon} from '../Icon';
+import {Row} from '../Row';
+import {Sheet} from '../Sheet';
+import type {Option} from './field';
+import {SearchBox} from './SearchBox';
+
+export interface ListOption<Value> extends Option<Value> {
+  detail?: string;
+  leading?: ReactNode;
+}
+
+interface Props<Value> {
+  title: string;
+  options: readonly ListOption<Value>[];
+  chosen: readonly Value[];
+  /** Shows Done, for choosing several. */
+  several?: boolean;
+  onPick(value: Value): void;
+  onClose(): void;
+}
+
+const SEARCH_FROM = 8;
+
+/** A list to pick from, with a search once it is long. */
+export function OptionSheet<Value>({
+  title,
+  options,
+  chosen,
+  several,
+  onPick,
+  onClose,
+}: Props<Value>): ReactNode {
+  const {t} = useTranslation();
+  const [search, setSearch] = useState('');
+  const wanted = search.trim().toLowerCase();
+  const matches = options.filter(({label, detail}) =>
+    `${label} ${detail ?? ''}`.toLowerCase().includes(wanted),
+  );
+  return (
+    <Sheet
+      tall
+      title={title}
+      onClose={onClose}
+      footer={several && <Button label={t('common.done')} onPress={onClose} />}>
+      {options.length >= SEARCH_FROM && <SearchBox value={search} onChange={setSearch} />}
+      <FlashList
+        data={matches}
+        extraData={chosen}
+        keyExtractor={option => String(option.value)}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{disabled: true}}
+        ListEmptyComponent={<EmptyState icon="magnify" title={t('common.noMatches')} />}
+        renderItem={({item}) => (
+          <Row
+            title={item.label}
+            detail={item.detail}
+            leading={item.leading}
+            bold={chosen.includes(item.value)}
+            trailing={
+              chosen.includes(item.value) && <Icon name="check" size={24} color={colors.action} />
+            }
+            onPress={() => onPick(item.value)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,1 @@
+export const home = {title: 'Home', nothingDue: 'Nothing due today'};

@@ -1,0 +1,28 @@
+export const members = {
+  title: 'Members',
+  member: 'Member',
+  inviteCode: 'Invite code',
+  invite: 'Invite',
+  invitation: 'Join {{company}} on Workplace. Server: {{serverUrl}} Invite code: {{code}}',
+  copied: 'Invitation copied',
+  renew: 'New code',
+  renewTitle: 'Replace the invite code?',
+  renewHint: 'The current code stops working. People who have joined stay.',
+  role: 'Role',
+  roles: {admin: 'Admin', member: 'Member'},
+  superior: 'Direct superior',
+  superiorHint: 'Is proposed as the approver, and can see this person’s attendance.',
+  reportsTo: 'Reports to {{name}}',
+  joined: 'Joined {{date}}',
+  gone: 'This person is not a member',
+  removing: {
+    action: 'Remove from company',
+    title: 'Remove {{name}}?',
+    hint: 'They lose access at once. Their attendance stays on record, and their company customers become unassigned.',
+  },
+  leaving: {
+    action: 'Leave company',
+    title: 'Leave this company?',
+    hint: 'You keep your notes and personal customers. To return you need the invite code.',
+  },
+};

@@ -1,0 +1,20 @@
+export const settings = {
+  title: 'Settings',
+  profile: 'Profile',
+  name: 'Your name',
+  zoneHint: 'For your follow-ups and tasks. Attendance follows its rule’s zone.',
+  region: 'Phone region',
+  regionHint: 'For phone numbers typed without a country code.',
+  language: 'Language',
+  languages: {en: 'English', zh: '简体中文'},
+  notifications: 'Notifications',
+  noticeKinds: {
+    shift: 'Clock-in and clock-out',
+    approval: 'Approvals',
+    followUp: 'Customer follow-ups',
+    task: 'Tasks',
+    report: 'Reports',
+    announcement: 'Announcements',
+    talk: 'Push-to-talk',
+  },
+};

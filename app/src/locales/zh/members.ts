@@ -1,0 +1,28 @@
+export const members = {
+  title: '成员',
+  member: '成员',
+  inviteCode: '邀请码',
+  invite: '邀请',
+  invitation: '邀请你在 Workplace 加入{{company}}。服务器：{{serverUrl}} 邀请码：{{code}}',
+  copied: '邀请信息已复制',
+  renew: '更换邀请码',
+  renewTitle: '更换邀请码？',
+  renewHint: '当前邀请码将失效，已加入的成员不受影响。',
+  role: '角色',
+  roles: {admin: '管理员', member: '成员'},
+  superior: '直属上级',
+  superiorHint: '作为默认审批人，并可查看该成员的考勤。',
+  reportsTo: '上级：{{name}}',
+  joined: '{{date}}加入',
+  gone: '此人不是公司成员',
+  removing: {
+    action: '移出公司',
+    title: '移出{{name}}？',
+    hint: '对方将立即失去访问权限。考勤记录会保留，其负责的公司客户将变为未分配。',
+  },
+  leaving: {
+    action: '退出公司',
+    title: '退出这家公司？',
+    hint: '你的笔记和个人客户会保留。再次加入需要邀请码。',
+  },
+};

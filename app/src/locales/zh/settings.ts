@@ -1,0 +1,20 @@
+export const settings = {
+  title: '设置',
+  profile: '个人资料',
+  name: '你的姓名',
+  zoneHint: '用于客户跟进和任务。考勤以考勤规则的时区为准。',
+  region: '电话所在地区',
+  regionHint: '用于识别未带国家区号的电话号码。',
+  language: '语言',
+  languages: {en: 'English', zh: '简体中文'},
+  notifications: '通知',
+  noticeKinds: {
+    shift: '上下班打卡',
+    approval: '审批',
+    followUp: '客户跟进',
+    task: '任务',
+    report: '汇报',
+    announcement: '公告',
+    talk: '对讲',
+  },
+};

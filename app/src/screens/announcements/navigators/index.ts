@@ -1,0 +1,3 @@
+import type {AppArea} from 'layouts/area';
+
+export const announcements: AppArea = {stacks: []};

@@ -1,0 +1,26 @@
+import type {AppArea} from 'layouts/area';
+import {MemberDetail} from '../MemberDetail';
+import {MemberList} from '../MemberList';
+
+declare module 'lib/navigation' {
+  interface ScreenParams {
+    Members: undefined;
+    Member: {userId: string};
+  }
+}
+
+export const members: AppArea = {
+  stacks: [
+    {
+      root: 'Members',
+      label: 'members.title',
+      icon: 'account-group-outline',
+      group: 'company',
+      audience: 'members',
+      screens: {
+        Members: {component: MemberList, path: 'members'},
+        Member: {component: MemberDetail, path: 'members/:userId'},
+      },
+    },
+  ],
+};

@@ -1,0 +1,117 @@
+import {useEffect} from 'react';
+import {focusManager, onlineManager} from '@tanstack/react-query';
+import {topicOf, type ServerEvent} from '@workplace/core/events';
+import {showFailure, showToast} from 'lib/toast';
+import {currentLanguage, t} from 'locales';
+import {queryClient, refreshTopics} from 'services/api/cache';
+import {openSocket, type EventSocket} from 'services/api/socket';
+import {onNoticeOpened, scheduleExactly} from 'services/device/notifications';
+import {sendQueue} from 'services/queue/courier';
+import {store} from 'store';
+import {accountKeyFor} from 'store/account';
+import {noticesToSchedule, type LocalNotice} from './schedule';
+
+export type {LocalNotice};
+
+/** How the app is reached. Nothing arrives while it is closed, except reminders planned before. */
+export interface PushGateway {
+  /** Starts delivery for the signed-in user. The returned function ends it and cancels every reminder. */
+  register(userId: string): () => void;
+  onMessage(handler: (event: ServerEvent) => void): () => void;
+  /** Hears the link of a banner or a notification that the user taps. */
+  onOpen(handler: (link: string) => void): () => void;
+  /** Replaces all the reminders of one source, such as `shift`. */
+  plan(source: string, notices: readonly LocalNotice[]): void;
+}
+
+const handlers = new Set<(event: ServerEvent) => void>();
+const plans = new Map<string, readonly LocalNotice[]>();
+let open: ((link: string) => void) | undefined;
+let scheduled: string | undefined;
+let scheduling: Promise<void> = Promise.resolve();
+
+function reconcile(): void {
+  const apply = async (): Promise<void> => {
+    const notices = noticesToSchedule(
+      [...plans.values()].flat(),
+      store.getState().settings.muted,
+      Date.now(),
+    );
+    if (JSON.stringify(notices) !== scheduled) {
+      await scheduleExactly(notices);
+      scheduled = JSON.stringify(notices);
+    }
+  };
+  scheduling = scheduling.then(apply).catch(showFailure);
+}
+
+function receive(event: ServerEvent): void {
+  const {notice} = event;
+  refreshTopics([topicOf(event)]);
+  if (notice && !store.getState().settings.muted.includes(notice.kind)) {
+    showToast(notice.text[currentLanguage()], {
+      label: t('common.open'),
+      onPress: () => open?.(notice.link),
+    });
+  }
+  handlers.forEach(handler => handler(event));
+}
+
+function catchUp(): void {
+  sendQueue();
+  queryClient.invalidateQueries();
+}
+
+function watchMuting(): () => void {
+  let {muted} = store.getState().settings;
+  return store.subscribe(() => {
+    if (muted !== store.getState().settings.muted) {
+      muted = store.getState().settings.muted;
+      reconcile();
+    }
+  });
+}
+
+/** The gateway with no vendor: our own socket for events, and the device's scheduler for reminders. */
+export const pushGateway: PushGateway = {
+  register(userId) {
+    const accountKey = accountKeyFor(store.getState().account.serverUrl, userId);
+    const socket: EventSocket = openSocket(accountKey, {onReady: catchUp, onEvent: receive});
+    const resume = (active: boolean): void => {
+      if (active) {
+        socket.hurry();
+        sendQueue();
+        reconcile();
+      }
+    };
+    const stops = [
+      socket.close,
+      focusManager.subscribe(resume),
+      onlineManager.subscribe(resume),
+      watchMuting(),
+    ];
+    resume(true);
+    return () => {
+      stops.forEach(stop => stop());
+      plans.clear();
+      reconcile();
+    };
+  },
+  onMessage(handler) {
+    handlers.add(handler);
+    return () => handlers.delete(handler);
+  },
+  onOpen(handler) {
+    open = handler;
+    return onNoticeOpened(handler);
+  },
+  plan(source, notices) {
+    plans.set(source, notices);
+    reconcile();
+  },
+};
+
+/** Keeps one source's reminders equal to `notices`, which should be memoised. For an area's `Background`. */
+export function usePlannedNotices(source: string, notices: readonly LocalNotice[]): void {
+  useEffect(() => pushGateway.plan(source, notices), [source, notices]);
+}

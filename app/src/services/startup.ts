@@ -1,0 +1,46 @@
+import {AppState} from 'react-native';
+import {focusManager, onlineManager} from '@tanstack/react-query';
+import {showLanguage} from 'locales';
+import {currentAccountKey, restoreStore, store, type State} from 'store';
+import {account, accountKeyFor} from 'store/account';
+import {openDrafts} from 'store/drafts';
+import {openCache} from './api/cache';
+import {sweepKeptFiles} from './api/media';
+import {restoreServerClock} from './api/serverClock';
+import {deviceLanguage} from './device/locale';
+import {watchNetwork} from './device/network';
+import {ownServerUrl} from './device/origin';
+import {loadItems} from './queue/items';
+
+/** Reads what the device remembers. It needs no network. */
+export async function startUp(): Promise<void> {
+  await Promise.all([restoreStore(), restoreServerClock()]);
+  const state = store.getState();
+  if (ownServerUrl && state.account.serverUrl !== ownServerUrl) {
+    store.dispatch(account.actions.serverChosen(ownServerUrl));
+  }
+  await showLanguage(state.settings.language ?? deviceLanguage());
+  onlineManager.setEventListener(watchNetwork);
+  AppState.addEventListener('change', status => focusManager.setFocused(status === 'active'));
+  // A file left behind now goes at the next start.
+  sweepKeptFiles().catch(() => {});
+}
+
+/** Names one account in one company, or nobody. When it changes, the app starts afresh. */
+export const workspaceOf = ({account: {serverUrl, me}}: State): string =>
+  me ? `${accountKeyFor(serverUrl, me.id)}|${me.company?.id ?? ''}` : '';
+
+let opening: Promise<unknown> = Promise.resolve();
+
+/** Loads the current workspace's queue, drafts and stored replies, so that screens can be drawn at once. */
+export function openWorkspace(): Promise<unknown> {
+  const open = (): Promise<unknown> => {
+    const accountKey = currentAccountKey();
+    return Promise.all([
+      openCache(workspaceOf(store.getState()) || null),
+      openDrafts(accountKey),
+      accountKey && loadItems(accountKey),
+    ]);
+  };
+  return (opening = opening.then(open, open));
+}
