@@ -1,2 +1,3 @@
+export * from './agenda';
 export * from './api';
 export * from './reminder';

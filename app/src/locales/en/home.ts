@@ -1,1 +1,37 @@
-export const home = {title: 'Home', nothingDue: 'Nothing due today'};
+export const home = {
+  title: 'Home',
+  nothingDue: 'Nothing due today',
+  nothingHint: 'Whatever needs you will appear here.',
+  nextDue: 'Next reminder: {{when}}',
+  seeAll: 'See all {{count}}',
+  shortcuts: 'Shortcuts',
+  cards: {
+    approval: 'Pending approvals',
+    task: 'Tasks due',
+    reportDue: 'Reports due',
+    announcements: 'Unread announcements',
+  },
+  kinds: {followUp: 'Follow-up', approval: 'Approval', task: 'Task', reportDue: 'Report'},
+  status: {due: 'Due', overdue: 'Overdue', waiting: 'Waiting'},
+  queue: {
+    waiting_one: '1 item on this device is waiting to be sent.',
+    waiting_other: '{{count}} items on this device are waiting to be sent.',
+    refused_one: '1 item was turned down by the server and needs you.',
+    refused_other: '{{count}} items were turned down by the server and need you.',
+    review: 'Review',
+  },
+  setup: {
+    title: 'Set up your company',
+    rule: 'Set an attendance rule',
+    ruleHint: 'Working hours, workdays and where people clock in.',
+    invite: 'Invite your colleagues',
+    inviteHint: 'They join with a code that you share.',
+  },
+  todo: {
+    title: 'To-do',
+    overdue: 'Overdue',
+    today: 'Today',
+    upcoming: 'Upcoming',
+    empty: 'Nothing to do this week',
+  },
+};

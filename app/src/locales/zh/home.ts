@@ -1,1 +1,35 @@
-export const home = {title: '首页', nothingDue: '今天没有待办事项'};
+export const home = {
+  title: '首页',
+  nothingDue: '今天没有待办事项',
+  nothingHint: '需要你处理的事项会显示在这里。',
+  nextDue: '下一个提醒：{{when}}',
+  seeAll: '查看全部 {{count}} 项',
+  shortcuts: '快捷入口',
+  cards: {
+    approval: '待我审批',
+    task: '到期任务',
+    reportDue: '报告提醒',
+    announcements: '未读公告',
+  },
+  kinds: {followUp: '客户跟进', approval: '审批', task: '任务', reportDue: '报告'},
+  status: {due: '已到时间', overdue: '已逾期', waiting: '待处理'},
+  queue: {
+    waiting_other: '本机有 {{count}} 项内容等待发送。',
+    refused_other: '有 {{count}} 项内容被服务器退回，需要你处理。',
+    review: '查看',
+  },
+  setup: {
+    title: '完成公司设置',
+    rule: '设置考勤规则',
+    ruleHint: '上下班时间、工作日和打卡地点。',
+    invite: '邀请同事',
+    inviteHint: '同事凭你分享的邀请码加入。',
+  },
+  todo: {
+    title: '待办',
+    overdue: '已逾期',
+    today: '今天',
+    upcoming: '即将到来',
+    empty: '未来一周没有待办事项',
+  },
+};

@@ -1,13 +1,41 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from 'components/EmptyState';
+import {Awaiting} from 'components/Awaiting';
 import {Screen} from 'layouts/Screen';
+import {useScreens} from 'lib/navigation';
+import {useAgenda} from 'services/home';
+import {useMe} from 'store';
+import {NothingDue} from './components/NothingDue';
+import {QueueNotice} from './components/QueueNotice';
+import {ReminderRow} from './components/ReminderRow';
+import {SetupCard} from './components/SetupCard';
+import {Shortcuts} from './components/Shortcuts';
+import {ShortList} from './components/ShortList';
+
+const KINDS = ['approval', 'task', 'reportDue'] as const;
 
 export function Home(): ReactNode {
   const {t} = useTranslation();
+  const {role} = useMe();
+  const screens = useScreens();
+  const {entries, query} = useAgenda();
+  const today = entries?.filter(entry => entry.section !== 'upcoming');
   return (
-    <Screen title={t('home.title')}>
-      <EmptyState icon="check-circle-outline" title={t('home.nothingDue')} />
+    <Screen title={t('home.title')} query={query}>
+      <QueueNotice />
+      {role === 'admin' && <SetupCard />}
+      {KINDS.map(kind => (
+        <ShortList
+          key={kind}
+          title={t(`home.cards.${kind}`)}
+          items={today?.filter(entry => entry.kind === kind) ?? []}
+          renderItem={entry => <ReminderRow key={entry.id} entry={entry} />}
+          onSeeAll={() => screens.navigate('Todo')}
+        />
+      ))}
+      {!today && <Awaiting query={query} />}
+      {today?.length === 0 && <NothingDue next={entries?.[0]} />}
+      <Shortcuts />
     </Screen>
   );
 }

@@ -1,9 +1,12 @@
 import type {AppArea} from 'layouts/area';
+import {useDueCount} from 'services/home';
 import {Home} from '../Home';
+import {Todo} from '../Todo';
 
 declare module 'lib/navigation' {
   interface ScreenParams {
     Home: undefined;
+    Todo: undefined;
   }
 }
 
@@ -16,6 +19,15 @@ export const home: AppArea = {
       group: 'top',
       audience: 'everyone',
       screens: {Home: {component: Home, path: ''}},
+    },
+    {
+      root: 'Todo',
+      label: 'home.todo.title',
+      icon: 'format-list-checks',
+      group: 'top',
+      audience: 'everyone',
+      useCount: useDueCount,
+      screens: {Todo: {component: Todo, path: 'todo'}},
     },
   ],
 };
