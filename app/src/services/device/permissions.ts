@@ -1,9 +1,11 @@
 import {Platform} from 'react-native';
 import {
+  checkMultiple,
   openSettings,
   PERMISSIONS,
   requestMultiple,
   type Permission,
+  type PermissionStatus,
 } from 'react-native-permissions';
 
 export type Ability = 'location' | 'camera' | 'microphone';
@@ -20,13 +22,17 @@ const NEEDS: Record<Ability, Permission[]> =
         microphone: [ANDROID.RECORD_AUDIO],
       };
 
+const allows = (answers: Record<string, PermissionStatus>): boolean =>
+  Object.values(answers).some(answer => answer === 'granted' || answer === 'limited');
+
 /** Asks if the system still lets us; otherwise answers at once. */
 export async function requestPermission(ability: Ability): Promise<'granted' | 'denied'> {
-  const answers = Object.values(await requestMultiple(NEEDS[ability]));
-  return answers.some(answer => answer === 'granted' || answer === 'limited')
-    ? 'granted'
-    : 'denied';
+  return allows(await requestMultiple(NEEDS[ability])) ? 'granted' : 'denied';
 }
+
+/** Never shows a question. */
+export const hasPermission = async (ability: Ability): Promise<boolean> =>
+  allows(await checkMultiple(NEEDS[ability]));
 
 /** Null in a browser, where a page cannot open its own site settings. */
 export const openAppSettings: (() => Promise<void>) | null = () => openSettings('application');

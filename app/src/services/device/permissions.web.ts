@@ -25,4 +25,10 @@ export const requestPermission: typeof Phone.requestPermission = ability =>
     () => 'denied',
   );
 
+/** Some browsers say `prompt` even after a yes for this visit, so only a refusal counts against it. */
+export const hasPermission: typeof Phone.hasPermission = async ability => {
+  const name = ability === 'location' ? 'geolocation' : ability;
+  return (await navigator.permissions.query({name})).state !== 'denied';
+};
+
 export const openAppSettings: typeof Phone.openAppSettings = null;
