@@ -34,6 +34,10 @@ export async function enrol(
   return role;
 }
 
+/** Nobody leaves, or changes role or superior, before `tx` ends. Take it before any other lock. */
+export const holdMembers = (tx: Transaction, companyId: string): Promise<void> =>
+  tx.lock(`members:${companyId}`, 'shared');
+
 async function lockMember(
   tx: Transaction,
   companyId: string,
