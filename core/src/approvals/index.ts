@@ -1,0 +1,4 @@
+export * from './api';
+export * from './money';
+export * from './request';
+export * from './working';
