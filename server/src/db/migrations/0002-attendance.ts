@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {key, optionalRef, ref, required} from '../columns';
 import type {Transaction} from '../database';
 
@@ -68,6 +69,11 @@ export async function up({sql: {schema}}: Transaction): Promise<void> {
       .addColumn('closureId', 'text', optionalRef('closures'))
       .addColumn('enteredBy', 'text', optionalRef('users')),
     schema.createIndex('punchesByPerson').on('punches').columns(['userId', 'at']),
+    schema
+      .createIndex('punchesFlagged')
+      .on('punches')
+      .columns(['companyId', 'at', 'id'])
+      .where(sql.ref('flags'), '<>', ''),
     schema
       .createTable('absences')
       .addColumn('id', 'text', key)
