@@ -1,1 +1,4 @@
-export {};
+export * from './api';
+export * from './marks';
+export * from './today';
+export * from './trend';

@@ -1,3 +1,44 @@
+import {statisticsApi} from '@workplace/core/attendance';
 import type {Area} from '../../area';
+import {closeMonth, readMonth, reopenMonth} from './closing';
+import {listFlagged} from './flagged';
+import {teamOf} from './roster';
+import {exportAttendance, exportPunches} from './sheets';
+import {readTable, readTrend} from './table';
+import {countToday, listToday} from './today';
 
-export const statistics: Area = {routes() {}};
+export const statistics: Area = {
+  routes(serve, {db}) {
+    serve(statisticsApi.team, async ({actor, query}) =>
+      readTable(db, await teamOf(db, actor), query, query.cursor),
+    );
+
+    serve(statisticsApi.today, async ({actor}) => countToday(db, await teamOf(db, actor)));
+
+    serve(statisticsApi.todayPeople, async ({actor, params, query}) =>
+      listToday(db, await teamOf(db, actor), params.group, query.cursor),
+    );
+
+    serve(statisticsApi.trend, async ({actor, query}) => ({
+      points: await readTrend(db, await teamOf(db, actor), query),
+    }));
+
+    serve(statisticsApi.flagged, async ({actor, query}) =>
+      listFlagged(db, await teamOf(db, actor), query),
+    );
+
+    serve(statisticsApi.month, ({actor, params}) => readMonth(db, actor.companyId, params.month));
+
+    serve(statisticsApi.close, async ({actor, params}) => {
+      await db.write(tx => closeMonth(tx, actor, params.month));
+      return {};
+    });
+
+    serve(statisticsApi.reopen, async ({actor, params, body}) => {
+      await db.write(tx => reopenMonth(tx, actor, params.month, body.reason || null));
+      return {};
+    });
+  },
+
+  exporters: {punches: exportPunches, attendance: exportAttendance},
+};
