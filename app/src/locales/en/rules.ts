@@ -1,1 +1,1 @@
-export const rules = {};
+export const rules = {title: 'Attendance rules'};

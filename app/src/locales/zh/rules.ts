@@ -1,1 +1,1 @@
-export const rules = {};
+export const rules = {title: '考勤规则'};

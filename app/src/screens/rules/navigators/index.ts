@@ -1,3 +1,23 @@
 import type {AppArea} from 'layouts/area';
+import {RuleList} from '../RuleList';
 
-export const rules: AppArea = {stacks: []};
+declare module 'lib/navigation' {
+  interface ScreenParams {
+    Rules: undefined;
+  }
+}
+
+export const rules: AppArea = {
+  stacks: [
+    {
+      root: 'Rules',
+      label: 'rules.title',
+      icon: 'calendar-clock',
+      group: 'time',
+      audience: 'admins',
+      screens: {
+        Rules: {component: RuleList, path: 'rules'},
+      },
+    },
+  ],
+};
