@@ -60,9 +60,6 @@ function reasonsFor(
       reasons.push({exception: punch.kind === 'out' ? 'missingIn' : 'missingOut', ...cause(one)});
     }
   }
-  if (expected && over && punches.length === 0) {
-    reasons.push({exception: 'absent', excused: false});
-  }
   return reasons;
 }
 
@@ -94,11 +91,18 @@ function judgeDay<P extends PunchFact>(
     locate(workDate, covers, punch, leftOut(punch) ?? 'visit'),
   );
   const counted = punches.filter(counts);
-  const stretches = pairPunches(counted, expected?.end ?? null);
+  // A field check-in during last night's stretch is only a visit, or its time would be paid twice.
+  const own = counted.filter(
+    ({punch}) => punch.kind !== 'field' || punch.at > (trail?.takenUntil ?? 0),
+  );
+  const stretches = pairPunches(own, expected?.end ?? null);
   const open = !workDate.closure && trail?.open && now <= trail.open.until ? trail.open : null;
   const over = workDate.closure !== null || (now >= workDate.end && !open);
 
-  const reasons = reasonsFor(workDate, counted, expected, over);
+  const reasons = reasonsFor(workDate, own, expected, over);
+  if (expected && over && counted.length === 0) {
+    reasons.push({exception: 'absent', excused: false});
+  }
   const minutesOff = {late: 0, early: 0};
   for (const reason of reasons) {
     reason.excused = facts.adjustments.some(

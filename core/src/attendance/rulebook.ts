@@ -78,7 +78,12 @@ export class Rulebook {
     return plan;
   }
 
+  /** Moving a rule across the date line can put a line before an earlier one; it then waits for it. */
   private startOf(assignments: readonly Assignment[], number: number): number {
+    return Math.max(...[0, 1, 2].map(back => this.lineBefore(assignments, number - back)));
+  }
+
+  private lineBefore(assignments: readonly Assignment[], number: number): number {
     // A rule changed for the day after a closed month must not move that month's last line.
     const asOf = this.closureOn(dateOfNumber(number - 1))?.revision;
     return lineBetween(
