@@ -59,7 +59,9 @@ export async function startServer(settings: Settings, webDir?: string): Promise<
 
   const workers = [startMailer(context), startJobs(context)];
   const stop = async (): Promise<void> => {
-    await app.close();
+    // A connection that was busy when closing began would otherwise be kept alive for a minute.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+    await app.close().finally(() => clearInterval(sweep));
     await Promise.all(workers.map(worker => worker.stop()));
     await db.close();
   };

@@ -65,17 +65,17 @@ function parse(schema: z.ZodType | undefined, value: unknown, language: Language
 }
 
 async function readUpload(request: FastifyRequest, limit: number): Promise<Upload> {
-  try {
-    const part = await request.file({limits: {fileSize: limit, files: 1, fields: 8}});
-    if (part) {
-      return {name: part.filename, bytes: await part.toBuffer()};
-    }
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw mediaRefusals.fileTooLarge({megabytes: limit / 1024 / 1024});
-    }
+  // The library's own error for a file that it cut short does not always fire, so it is not used.
+  const options = {limits: {fileSize: limit, files: 1, fields: 8}, throwFileSizeLimit: false};
+  const part = await request.file(options).catch(() => undefined);
+  const bytes = await part?.toBuffer().catch(() => undefined);
+  if (part?.file.truncated) {
+    throw mediaRefusals.fileTooLarge({megabytes: limit / 1024 / 1024});
   }
-  throw mediaRefusals.noFile();
+  if (!part || !bytes) {
+    throw mediaRefusals.noFile();
+  }
+  return {name: part.filename, bytes};
 }
 
 export async function makeServe(app: FastifyInstance, authenticate: Authenticate): Promise<Serve> {
