@@ -1,0 +1,85 @@
+import {randomUUID} from 'node:crypto';
+import {expect, test} from 'vitest';
+import {accountsApi} from '@workplace/core/accounts';
+import {companiesApi} from '@workplace/core/companies';
+import {testServer} from './support/server';
+
+const about = (person, body) => ({params: {userId: person.id}, body});
+
+test('a repeated create gives the same company, and a second one is refused', async () => {
+  const server = await testServer();
+  const ann = await server.person('Ann');
+  const body = {id: randomUUID(), name: 'Acme', timeZone: 'Asia/Shanghai'};
+  expect(await ann.call(companiesApi.create, {body})).toEqual(
+    await ann.call(companiesApi.create, {body}),
+  );
+  expect(await ann.refusal(companiesApi.create, {body: {...body, id: undefined}})).toBe(
+    '409 alreadyInCompany',
+  );
+  expect(await (await server.person('Bo')).refusal(companiesApi.create, {body})).toBe(
+    '409 idTaken',
+  );
+});
+
+test('only admins see and renew the invite code, and the old one stops working', async () => {
+  const server = await testServer();
+  const {admin, ann, company} = await server.team(null);
+  expect((await ann.call(accountsApi.me)).company.inviteCode).toBeNull();
+  expect(await ann.refusal(companiesApi.renewInviteCode)).toBe('403 adminOnly');
+  const {inviteCode} = await admin.call(companiesApi.renewInviteCode);
+  const cy = await server.person('Cy');
+  expect(await cy.refusal(companiesApi.join, {body: company})).toBe('404 unknownInviteCode');
+  const typed = `${inviteCode.slice(0, 4)} ${inviteCode.slice(4)}`.toLowerCase();
+  expect(await cy.call(companiesApi.join, {body: {inviteCode: typed}})).toMatchObject({
+    id: company.id,
+    inviteCode: null,
+  });
+});
+
+test('guessing invite codes is cut off after twenty tries', async () => {
+  const cy = await (await testServer()).person('Cy');
+  const answers = await Promise.all(
+    Array.from({length: 22}, () => cy.refusal(companiesApi.join, {body: {inviteCode: 'AAAAAAAA'}})),
+  );
+  expect(answers.filter(answer => answer === '429 tooOften')).toHaveLength(2);
+});
+
+test('superiors never form a circle, even when set at the same moment', async () => {
+  const {admin, ann, bo} = await (await testServer()).team(null);
+  const replies = await Promise.all([
+    admin.send(companiesApi.updateMember, about(ann, {superiorId: bo.id})),
+    admin.send(companiesApi.updateMember, about(bo, {superiorId: ann.id})),
+  ]);
+  expect(replies.map(reply => reply.status).sort()).toEqual([200, 409]);
+  expect(await admin.refusal(companiesApi.updateMember, about(admin, {superiorId: admin.id}))).toBe(
+    '409 superiorCircle',
+  );
+});
+
+test('the last admin can neither leave nor step down', async () => {
+  const {admin, ann} = await (await testServer()).team(null);
+  expect(await admin.refusal(companiesApi.removeMember, about(admin))).toBe('409 lastAdmin');
+  expect(await admin.refusal(companiesApi.updateMember, about(admin, {role: 'member'}))).toBe(
+    '409 lastAdmin',
+  );
+  await admin.call(companiesApi.updateMember, about(ann, {role: 'admin'}));
+  const replies = await Promise.all(
+    [admin, ann].map(one => one.send(companiesApi.removeMember, about(one))),
+  );
+  expect(replies.map(reply => reply.status).sort()).toEqual([200, 409]);
+});
+
+test('removal takes effect at once, is announced, and frees those who reported to the person', async () => {
+  const server = await testServer();
+  const {admin, ann, bo} = await server.team(null);
+  await admin.call(companiesApi.updateMember, about(bo, {superiorId: ann.id}));
+  const {events} = await server.listen(ann);
+  expect(await bo.refusal(companiesApi.removeMember, about(ann))).toBe('403 adminOnly');
+  expect(await (await server.team(null)).admin.refusal(companiesApi.removeMember, about(ann))).toBe(
+    '404 notFound',
+  );
+  await admin.call(companiesApi.removeMember, about(ann));
+  expect(await ann.refusal(companiesApi.members)).toBe('403 noCompany');
+  expect((await bo.call(accountsApi.me)).superiorId).toBeNull();
+  await expect.poll(() => events).toContainEqual({type: 'member.changed'});
+});
