@@ -12,3 +12,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-keychain', () => {
+  let entry = false;
+  return {
+    ACCESSIBLE: {},
+    getGenericPassword: async () => entry,
+    setGenericPassword: async (username, password) => (entry = {username, password}),
+    resetGenericPassword: async () => (entry = false),
+  };
+});
+jest.mock('../../src/services/device/files', () => require('./files'));

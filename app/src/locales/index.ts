@@ -23,6 +23,7 @@ i18next.use(initReactI18next).init({
   resources: {en: {translation: en}, zh: {translation: zh satisfies Translated<typeof en>}},
   lng: 'en',
   initAsync: false,
+  showSupportNotice: false,
   // React Native never reads text as markup.
   interpolation: {escapeValue: false},
 });
