@@ -1,1 +1,16 @@
-export const announcements = {};
+export const announcements = {
+  title: 'Announcements',
+  one: 'Announcement',
+  new: 'New announcement',
+  empty: 'No announcements yet',
+  emptyHint: 'What your admins post to the company appears here.',
+  emptyAdminHint: 'Tap + to tell the whole company something, and see who has read it.',
+  fields: {title: 'Title', body: 'Message', image: 'Image (optional)'},
+  finalHint: 'Everyone in the company gets it. It cannot be changed once posted.',
+  post: 'Post',
+  posted: 'Announcement posted',
+  unread: 'Unread',
+  counts: '{{readCount}} read, {{unreadCount}} unread',
+  sides: {read: '{{readCount}} read', unread: '{{unreadCount}} unread'},
+  nobody: {read: 'Nobody has read it yet', unread: 'Nobody is left to read it'},
+};

@@ -1,1 +1,16 @@
-export const announcements = {};
+export const announcements = {
+  title: '公告',
+  one: '公告详情',
+  new: '发布公告',
+  empty: '暂无公告',
+  emptyHint: '管理员发布的公告会显示在这里。',
+  emptyAdminHint: '点击 + 向全公司发布公告，并查看谁已阅读。',
+  fields: {title: '标题', body: '正文', image: '图片（选填）'},
+  finalHint: '公司全体成员都会收到，发布后不可修改。',
+  post: '发布',
+  posted: '公告已发布',
+  unread: '未读',
+  counts: '{{readCount}} 人已读，{{unreadCount}} 人未读',
+  sides: {read: '{{readCount}} 人已读', unread: '{{unreadCount}} 人未读'},
+  nobody: {read: '还没有人阅读', unread: '没有未读的成员'},
+};

@@ -1,3 +1,32 @@
 import type {AppArea} from 'layouts/area';
+import {AudienceWatcher, useUnreadAnnouncements} from 'services/announcements';
+import {AnnouncementForm} from '../AnnouncementForm';
+import {AnnouncementList} from '../AnnouncementList';
+import {AnnouncementReader} from '../AnnouncementReader';
 
-export const announcements: AppArea = {stacks: []};
+declare module 'lib/navigation' {
+  interface ScreenParams {
+    Announcements: undefined;
+    NewAnnouncement: undefined;
+    Announcement: {id: string};
+  }
+}
+
+export const announcements: AppArea = {
+  stacks: [
+    {
+      root: 'Announcements',
+      label: 'announcements.title',
+      icon: 'bullhorn-outline',
+      group: 'work',
+      audience: 'members',
+      useCount: () => useUnreadAnnouncements().count,
+      screens: {
+        Announcements: {component: AnnouncementList, path: 'announcements'},
+        NewAnnouncement: {component: AnnouncementForm, path: 'announcements/new'},
+        Announcement: {component: AnnouncementReader, path: 'announcements/:id'},
+      },
+    },
+  ],
+  Background: AudienceWatcher,
+};

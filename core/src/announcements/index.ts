@@ -1,0 +1,77 @@
+import {z} from 'zod';
+import {byId, id, mediaUrl, nothing, pageOf, paging, requiredText} from '../api/fields';
+import {routes} from '../api/route';
+import {personSchema} from '../companies';
+
+/** How many of the newest unread announcements come with their count. */
+export const UNREAD_SHOWN = 5;
+
+export const announcementSchema = z.object({
+  id,
+  companyId: id,
+  authorId: id,
+  author: personSchema,
+  title: z.string(),
+  body: z.string(),
+  imageUrl: z.string().nullable(),
+  postedAt: z.string(),
+  /** Whether the caller has yet to open it. Never true for its author. */
+  unread: z.boolean(),
+  /** For admins. Both count the audience: the current members other than the author. */
+  readCount: z.int().optional(),
+  unreadCount: z.int().optional(),
+});
+export type Announcement = z.infer<typeof announcementSchema>;
+
+const detailSchema = announcementSchema.extend({
+  /** For admins: when each of the audience first opened it, by user id. */
+  readBy: z.record(z.string(), z.string()).optional(),
+});
+export type AnnouncementDetail = z.infer<typeof detailSchema>;
+
+export const announcementsApi = routes({
+  create: {
+    method: 'POST',
+    path: '/announcements',
+    access: 'admin',
+    summary: 'Post an announcement to the whole company',
+    body: z.object({
+      id: id.optional(),
+      title: requiredText(120),
+      body: requiredText(10_000),
+      imageUrl: mediaUrl.nullish(),
+    }),
+    reply: detailSchema,
+  },
+  list: {
+    method: 'GET',
+    path: '/announcements',
+    access: 'member',
+    summary: "The company's announcements, newest first",
+    query: z.object(paging),
+    reply: pageOf(announcementSchema),
+  },
+  unread: {
+    method: 'GET',
+    path: '/announcements/unread',
+    access: 'member',
+    summary: 'How many announcements the caller has not opened, and the newest of them',
+    reply: z.object({count: z.int(), items: z.array(announcementSchema)}),
+  },
+  show: {
+    method: 'GET',
+    path: '/announcements/:id',
+    access: 'member',
+    summary: 'One announcement; for admins, with who has read it',
+    params: byId,
+    reply: detailSchema,
+  },
+  markRead: {
+    method: 'POST',
+    path: '/announcements/:id/read',
+    access: 'member',
+    summary: 'Record that the caller has opened an announcement',
+    params: byId,
+    reply: nothing,
+  },
+});
