@@ -2,3 +2,4 @@ export * from './api';
 export * from './money';
 export * from './request';
 export * from './working';
+export * from './proposal';
