@@ -1,0 +1,166 @@
+import {refuse, type ParsedOf} from '@workplace/core';
+import {
+  afterCadence,
+  afterChoice,
+  customerRefusals,
+  emptyPlan,
+  phoneKeyOf,
+  rightsOver,
+  type Customer,
+  type CustomerFields,
+  type customersApi,
+} from '@workplace/core/customers';
+import {toIso} from '@workplace/core/time';
+import type {Actor} from '../accounts/actor';
+import {requireMembers} from '../companies/queries';
+import type {Transaction} from '../db/database';
+import {createOnce} from '../db/records';
+import {changeCustomer, findCustomer, lockCustomer} from './access';
+import {tellAssignee} from './assignment';
+import {refuseDuplicate} from './duplicates';
+import {announceCustomers, deleteCustomer, insertCustomer} from './store';
+
+export type NewCustomer = ParsedOf<typeof customersApi.create>['body'];
+type Edit = Partial<CustomerFields> & {allowDuplicate?: boolean};
+
+const OPTIONAL_TEXTS = ['org', 'title', 'phone', 'email', 'addressText'] as const;
+
+async function checkedManagers(
+  tx: Transaction,
+  actor: Actor,
+  customer: Customer,
+  wanted: string[],
+): Promise<string[]> {
+  const managerIds = wanted.filter(id => id !== customer.ownerId);
+  if (String([...managerIds].sort()) === String([...customer.managerIds].sort())) {
+    return customer.managerIds;
+  }
+  if (customer.scope === 'company') {
+    throw customerRefusals.noCoManagers();
+  }
+  if (!rightsOver(customer, actor).manage) {
+    throw customerRefusals.ownerOnly();
+  }
+  await requireMembers(tx, actor.companyId, managerIds);
+  return managerIds;
+}
+
+/** The customer with the fields that were sent, once they are allowed. */
+async function edited(
+  tx: Transaction,
+  actor: Actor,
+  before: Customer,
+  edit: Edit,
+): Promise<Customer> {
+  let customer = {...before, name: edit.name ?? before.name, tags: edit.tags ?? before.tags};
+  for (const field of OPTIONAL_TEXTS) {
+    customer[field] = edit[field] === undefined ? before[field] : edit[field] || null;
+  }
+  if (edit.managerIds) {
+    customer.managerIds = await checkedManagers(tx, actor, before, edit.managerIds);
+  }
+  if (customer.phone !== before.phone) {
+    customer.phoneKey = phoneKeyOf(customer.phone, actor.region);
+  }
+  if (customer.phoneKey !== before.phoneKey && !edit.allowDuplicate) {
+    await refuseDuplicate(tx, actor, customer.scope, customer.phoneKey);
+  }
+  if (edit.cadence !== undefined) {
+    customer = afterCadence(customer, edit.cadence);
+  }
+  return edit.nextFollowUpAt === undefined || (!edit.nextFollowUpAt && !before.nextFollowUpAt)
+    ? customer
+    : afterChoice(customer, edit.nextFollowUpAt, {at: Date.now(), zone: actor.timeZone});
+}
+
+/** Stores a new customer inside `writeAs`. It tells nobody: follow it with `announceCustomers`. */
+export async function addCustomer(
+  tx: Transaction,
+  actor: Actor,
+  id: string,
+  {scope, ownerId = actor.userId, ...fields}: NewCustomer,
+): Promise<Customer> {
+  if (scope === 'company' && !actor.companyId) {
+    throw refuse.noCompany();
+  }
+  if (ownerId !== actor.userId) {
+    if (scope === 'personal' || actor.role !== 'admin') {
+      throw scope === 'personal' ? customerRefusals.notCompanyCustomer() : refuse.adminOnly();
+    }
+    await requireMembers(tx, actor.companyId, ownerId ? [ownerId] : []);
+  }
+  const blank: Customer = {
+    ...emptyPlan(actor.timeZone),
+    id,
+    scope,
+    companyId: scope === 'company' ? actor.companyId : null,
+    ownerId,
+    managerIds: [],
+    name: fields.name,
+    org: null,
+    title: null,
+    phone: null,
+    phoneKey: null,
+    email: null,
+    addressText: null,
+    tags: [],
+    status: 'active',
+    reservedAt: null,
+    createdBy: actor.userId,
+    createdAt: toIso(Date.now()),
+    version: 1,
+  };
+  return insertCustomer(tx, await edited(tx, actor, blank, fields));
+}
+
+export const createCustomer = (
+  tx: Transaction,
+  actor: Actor,
+  body: NewCustomer,
+): Promise<Customer> =>
+  createOnce(tx, {
+    id: body.id,
+    find: id => findCustomer(tx, id),
+    isOwn: customer => customer.createdBy === actor.userId && rightsOver(customer, actor).see,
+    async create(id) {
+      const customer = await addCustomer(tx, actor, id, body);
+      await announceCustomers(tx, [customer]);
+      await tellAssignee(tx, actor, [customer]);
+      return customer;
+    },
+  });
+
+export const editCustomer = (
+  tx: Transaction,
+  actor: Actor,
+  id: string,
+  edit: Edit,
+): Promise<Customer> =>
+  changeCustomer(tx, actor, id, customer => edited(tx, actor, customer, edit));
+
+export const setStatus = (
+  tx: Transaction,
+  actor: Actor,
+  id: string,
+  status: Customer['status'],
+): Promise<Customer> =>
+  changeCustomer(tx, actor, id, customer => {
+    if (!rightsOver(customer, actor).manage) {
+      throw customerRefusals.ownerOnly();
+    }
+    const reservedAt = status === 'reserve' ? toIso(Date.now()) : null;
+    return customer.status === status ? customer : {...customer, status, reservedAt};
+  });
+
+export async function removeCustomer(tx: Transaction, actor: Actor, id: string): Promise<Customer> {
+  const customer = await lockCustomer(tx, actor, id);
+  if (!rightsOver(customer, actor).remove) {
+    throw customer.scope === 'company' ? refuse.adminOnly() : customerRefusals.ownerOnly();
+  }
+  if (customer.status !== 'reserve') {
+    throw customerRefusals.notReserved();
+  }
+  await deleteCustomer(tx, customer);
+  await announceCustomers(tx, [customer]);
+  return customer;
+}
