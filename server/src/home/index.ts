@@ -2,6 +2,7 @@ import {refuse, type Page} from '@workplace/core';
 import {homeApi, UPCOMING_DAYS, type Reminder} from '@workplace/core/home';
 import {DAY} from '@workplace/core/time';
 import type {Area} from '../area';
+import {dueFollowUps} from '../customers/reminders';
 
 /** Every page gathers all the reminders again, so pages are long. */
 const TODO_PAGE_SIZE = 200;
@@ -24,6 +25,9 @@ function pageAfter(reminders: Reminder[], cursor = ''): Page<Reminder> {
 
 export const home: Area = {
   routes(serve, context) {
+    serve(homeApi.home, async ({actor}) => ({
+      dueFollowUps: await dueFollowUps(context.db, actor, Date.now()),
+    }));
     serve(homeApi.todo, async ({actor, query}) => {
       const until = Date.now() + (query.upcoming === 'true' ? UPCOMING_DAYS * DAY : 0);
       const byArea = await Promise.all(

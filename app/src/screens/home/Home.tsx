@@ -3,8 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {Awaiting} from 'components/Awaiting';
 import {Screen} from 'layouts/Screen';
 import {useScreens} from 'lib/navigation';
+import {useUnreadAnnouncements} from 'services/announcements';
 import {useAgenda} from 'services/home';
 import {useMe} from 'store';
+import {AnnouncementRow} from './components/AnnouncementRow';
 import {NothingDue} from './components/NothingDue';
 import {QueueNotice} from './components/QueueNotice';
 import {ReminderRow} from './components/ReminderRow';
@@ -19,6 +21,7 @@ export function Home(): ReactNode {
   const {role} = useMe();
   const screens = useScreens();
   const {entries, query} = useAgenda();
+  const unread = useUnreadAnnouncements();
   const today = entries?.filter(entry => entry.section !== 'upcoming');
   return (
     <Screen title={t('home.title')} query={query}>
@@ -35,6 +38,12 @@ export function Home(): ReactNode {
       ))}
       {!today && <Awaiting query={query} />}
       {today?.length === 0 && <NothingDue next={entries?.[0]} />}
+      <ShortList
+        {...unread}
+        title={t('home.cards.announcements')}
+        renderItem={item => <AnnouncementRow key={item.id} {...item} />}
+        onSeeAll={() => screens.navigate('Announcements')}
+      />
       <Shortcuts />
     </Screen>
   );

@@ -5,12 +5,11 @@ import {Chip} from 'components/Chip';
 import {Icon} from 'components/Icon';
 import {Row} from 'components/Row';
 import {useMenu} from 'layouts/area';
-import type {ScreenName} from 'lib/navigation';
 import {useSetupSteps} from 'services/home';
 import {colors} from 'theme';
 
 const STEPS = [
-  {name: 'rule', root: 'Rules' as ScreenName, icon: 'numeric-1-circle-outline'},
+  {name: 'rule', root: 'Rules', icon: 'numeric-1-circle-outline'},
   {name: 'invite', root: 'Members', icon: 'numeric-2-circle-outline'},
 ] as const;
 

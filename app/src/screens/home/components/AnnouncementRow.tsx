@@ -1,0 +1,21 @@
+import type {ReactNode} from 'react';
+import type {Announcement} from '@workplace/core/announcements';
+import {Row} from 'components/Row';
+import {formatMoment} from 'lib/format';
+import {useScreens} from 'lib/navigation';
+import {useZone} from 'store';
+
+type Props = Pick<Announcement, 'id' | 'title' | 'postedAt'>;
+
+export function AnnouncementRow({id, title, postedAt}: Props): ReactNode {
+  const screens = useScreens();
+  const zone = useZone();
+  return (
+    <Row
+      icon="bullhorn-outline"
+      title={title}
+      date={formatMoment(postedAt, zone)}
+      onPress={() => screens.navigate('Announcement', {id})}
+    />
+  );
+}
