@@ -1,4 +1,5 @@
-import {existsSync} from 'node:fs';
+import {existsSync, readFileSync} from 'node:fs';
+import {createRequire} from 'node:module';
 import path from 'node:path';
 import {transformAsync} from '@babel/core';
 import {defineConfig} from 'vite';
@@ -45,6 +46,24 @@ const requiredImages = {
   },
 };
 
+const OCR_FILES = [
+  'tesseract.js/dist/worker.min.js',
+  'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
+  '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+];
+
+/** What card scanning loads by name. It stays out of assets/, so only those who scan fetch it. */
+const ocrFiles = {
+  name: 'ocr-files',
+  generateBundle() {
+    const {resolve} = createRequire(import.meta.url);
+    for (const file of OCR_FILES) {
+      const fileName = `ocr/${path.basename(file)}`;
+      this.emitFile({type: 'asset', fileName, source: readFileSync(resolve(file))});
+    }
+  },
+};
+
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 
 export default defineConfig({
@@ -63,6 +82,7 @@ export default defineConfig({
   plugins: [
     requiredImages,
     worklets,
+    ocrFiles,
     // Keeps the app's files in the browser, so that it opens with no network.
     VitePWA({
       registerType: 'autoUpdate',
