@@ -1,0 +1,3 @@
+export * from './api';
+export * from './due';
+export * from './period';
