@@ -16,6 +16,7 @@ import {holdPolicy} from '../attendance/policy';
 import {findPunch} from '../attendance/punchStore';
 import {holdMembers} from '../companies/membership';
 import {membershipOf, requireMembers} from '../companies/queries';
+import {countOf} from '../db/counting';
 import type {Transaction} from '../db/database';
 import {groupBy} from '../db/grouping';
 import {createOnce} from '../db/records';
@@ -112,7 +113,7 @@ async function placeCorrection(
   const month = monthOf(workDate.date);
   const limit = workDate.version?.correctionCap ?? Infinity;
   const filed = ownStanding(tx, actor, 'correction').where('month', '=', month);
-  if ((await filed.select('id').execute()).length >= limit) {
+  if ((await countOf(filed)) >= limit) {
     throw approvalRefusals.correctionCap({limit, month});
   }
   // An out past the line still belongs to the date before, and so must hold up that date's month.

@@ -1,15 +1,13 @@
 import {APPROVAL_ENDINGS, approvalsApi} from '@workplace/core/approvals';
 import {isMember} from '../accounts/actor';
 import type {Area} from '../area';
+import {countOf} from '../db/counting';
 import {mapPage, paged} from '../db/paging';
 import {endRequest, redirectRequest, settleDeparture} from './deciding';
 import {fileRequest} from './filing';
-import {listed, toApprove, visibleApproval, withoutApprover, type Approvals} from './queries';
+import {listed, toApprove, visibleApproval, withoutApprover} from './queries';
 import {approvalReminders} from './reminders';
 import {presenterFor, showApproval} from './show';
-
-const countOf = async (query: Approvals): Promise<number> =>
-  (await query.select(({fn}) => fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
 
 export const approvals: Area = {
   routes(serve, {db}) {
