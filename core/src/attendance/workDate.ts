@@ -1,6 +1,13 @@
 import {addDays, weekdayOf} from '../time/dates';
 import {instantAt} from '../time/zone';
-import {minutesInto, type CalendarEntry, type Hours, type RuleVersion, type Site} from './rule';
+import {
+  minutesInto,
+  type CalendarEntry,
+  type Hours,
+  type RuleFields,
+  type RuleVersion,
+  type Site,
+} from './rule';
 import {without, type Span} from './spans';
 
 export type {Span};
@@ -42,7 +49,7 @@ export interface Closure {
   revision: number;
 }
 
-function hoursOn(version: RuleVersion, date: string): Hours | undefined {
+function hoursOn(version: RuleFields, date: string): Hours | undefined {
   const {mode, startTime, endTime, breakStart, breakEnd, weekdayHours} = version;
   if (mode !== 'fixed' || !startTime || !endTime) {
     return undefined;
@@ -51,7 +58,7 @@ function hoursOn(version: RuleVersion, date: string): Hours | undefined {
   return special ?? {startTime, endTime, breakStart, breakEnd};
 }
 
-export function shiftOn(version: RuleVersion, date: string): Shift | null {
+export function shiftOn(version: RuleFields, date: string): Shift | null {
   const hours = hoursOn(version, date);
   if (!hours) {
     return null;
