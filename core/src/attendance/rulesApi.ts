@@ -1,6 +1,14 @@
 import {z} from 'zod';
 import {byId, date, id, pageOf} from '../api/fields';
 import {routes} from '../api/route';
+import {personSchema} from '../companies';
+import {
+  calendarPreviewSchema,
+  MAX_CALENDAR_BYTES,
+  MAX_CALENDAR_DATES,
+  ruleMoveSchema,
+  rulePreviewSchema,
+} from './planning';
 import {calendarEntrySchema, ruleInputSchema, ruleSchema, ruleVersionSchema} from './rule';
 
 /** A rule with the fields of its latest version, its history and its calendar. */
@@ -8,6 +16,12 @@ export const ruleDetailSchema = ruleVersionSchema.extend({
   ...ruleSchema.shape,
   /** Who follows it once every scheduled change is in force. Empty for the default rule. */
   memberIds: z.array(id),
+  /** When current members joined or left it, or will. */
+  moves: z.array(ruleMoveSchema),
+  /** Who saved its versions. */
+  authors: z.array(personSchema),
+  /** The company's closed months, in which nothing can change. */
+  closedMonths: z.array(z.string()),
 });
 export type RuleDetail = z.infer<typeof ruleDetailSchema>;
 
@@ -34,6 +48,33 @@ export const rulesApi = routes({
     summary: 'Change a rule, or who follows it, from a date',
     params: byId,
     body: ruleInputSchema,
+    reply: ruleDetailSchema,
+  },
+  preview: {
+    method: 'POST',
+    path: '/attendance/rules/preview',
+    access: 'admin',
+    summary: 'What a new rule, or a version of `ruleId`, would have done to the last 30 days',
+    query: z.object({ruleId: id.optional()}),
+    body: ruleInputSchema,
+    reply: rulePreviewSchema,
+  },
+  readCalendar: {
+    method: 'POST',
+    path: '/attendance/rules/:id/calendar/preview',
+    access: 'admin',
+    summary: 'The holidays and working dates in an .ics file. Nothing is saved',
+    params: byId,
+    uploadBytes: MAX_CALENDAR_BYTES,
+    reply: calendarPreviewSchema,
+  },
+  setDates: {
+    method: 'POST',
+    path: '/attendance/rules/:id/calendar',
+    access: 'admin',
+    summary: 'Set many dates at once, all or none',
+    params: byId,
+    body: z.object({dates: z.array(calendarEntrySchema).min(1).max(MAX_CALENDAR_DATES)}),
     reply: ruleDetailSchema,
   },
   setDate: {

@@ -1,1 +1,4 @@
-export {};
+export * from './calendarImport';
+export * from './presets';
+export * from './preview';
+export * from './versions';

@@ -1,19 +1,39 @@
-import {rulesApi, type Rule, type RuleDetail, type RuleInput} from '@workplace/core/attendance';
+import {
+  movesOf,
+  rulesApi,
+  type Rule,
+  type RuleDetail,
+  type RuleInput,
+} from '@workplace/core/attendance';
+import {dateAt} from '@workplace/core/time';
 import type {MemberActor} from '../../accounts/actor';
+import {peopleNamed} from '../../accounts/users';
 import type {Area} from '../../area';
 import {memberIdsOf} from '../../companies/queries';
 import type {Reader, Transaction} from '../../db/database';
 import {createOnce, found} from '../../db/records';
-import {policyOf} from '../policy';
-import {editCalendar, followersOf, saveVersion} from './changes';
+import {policyOf, type Policy} from '../policy';
+import {editCalendar, saveVersion} from './changes';
+import {followersOf, ruleIn} from './plan';
+import {previewChange} from './preview';
+
+const closedMonthsOf = (policy: Policy): string[] =>
+  policy.rulebook.setup.closures.map(closure => closure.month);
 
 async function listRules(reader: Reader, companyId: string): Promise<RuleDetail[]> {
   const policy = await policyOf(reader, companyId);
   const everyone = await memberIdsOf(reader, companyId);
-  return policy.rulebook.setup.rules.map((rule: Rule) => ({
+  const all = policy.rulebook.setup.rules;
+  const authorsOf = (rule: Rule): string[] => [...new Set(rule.versions.map(one => one.createdBy))];
+  const personOf = await peopleNamed(reader, all.flatMap(authorsOf));
+  const assigned = everyone.filter(userId => policy.assignmentsOf(userId).length > 0);
+  return all.map(rule => ({
     ...found(rule.versions.at(-1)),
     ...rule,
-    memberIds: followersOf(policy, rule.id, everyone),
+    memberIds: followersOf(policy, rule.id, assigned),
+    moves: assigned.flatMap(userId => movesOf(userId, policy.assignmentsOf(userId), rule.id)),
+    authors: authorsOf(rule).map(personOf),
+    closedMonths: closedMonthsOf(policy),
   }));
 }
 
@@ -53,6 +73,22 @@ export const rules: Area = {
     serve(rulesApi.addVersion, ({actor, params, body}) =>
       db.write(tx => addVersion(tx, actor, body, params.id)),
     );
+
+    serve(rulesApi.preview, ({actor, query, body}) => previewChange(db, actor, query.ruleId, body));
+
+    serve(rulesApi.readCalendar, async ({actor, params, file}) => {
+      const policy = await policyOf(db, actor.companyId);
+      const zone = found(ruleIn(policy, params.id).versions.at(-1)).timeZone;
+      // Most servers never read a calendar, so ical.js stays out of memory until one does.
+      const {readCalendar} = await import('./ics');
+      const today = dateAt(Date.now(), zone);
+      return readCalendar(file.bytes, {zone, today, closedMonths: closedMonthsOf(policy)});
+    });
+
+    serve(rulesApi.setDates, async ({actor: {companyId}, params, body}) => {
+      await db.write(tx => editCalendar(tx, companyId, params.id, {set: body.dates}));
+      return showRule(db, companyId, params.id);
+    });
 
     serve(rulesApi.setDate, async ({actor: {companyId}, params, body}) => {
       await db.write(tx => editCalendar(tx, companyId, params.id, {set: [body]}));
