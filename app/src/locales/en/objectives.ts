@@ -1,1 +1,30 @@
-export const objectives = {};
+export const objectives = {
+  title: 'OKR',
+  one: 'Objective',
+  new: 'New objective',
+  edit: 'Edit objective',
+  remove: 'Delete objective',
+  removeHint: '“{{title}}” will be deleted for good, with its key results and check-ins.',
+  empty: 'No objectives for {{period}}',
+  emptyHint: 'Tap + to set what you want to achieve in this quarter.',
+  visibility: 'Everyone in the company can see it.',
+  period: 'Quarter',
+  progress: 'Progress',
+  keyResult: {
+    one: 'Key result',
+    all: 'Key results',
+    add: 'Add key result',
+    rename: 'Rename key result',
+    remove: 'Delete key result',
+    removeHint: '“{{title}}” will be deleted for good, with its check-ins.',
+    hint: 'Something that can be measured, such as “Sign 10 new customers”.',
+    none: 'No key results yet',
+    noneHint: 'An objective’s progress is the average of its key results.',
+  },
+  checkIn: {
+    action: 'Check in',
+    save: 'Save check-in',
+    comment: 'Comment (optional)',
+    showAll: 'Show all {{total}} check-ins',
+  },
+};

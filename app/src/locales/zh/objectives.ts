@@ -1,1 +1,30 @@
-export const objectives = {};
+export const objectives = {
+  title: 'OKR',
+  one: '目标',
+  new: '新建目标',
+  edit: '编辑目标',
+  remove: '删除目标',
+  removeHint: '“{{title}}”及其关键结果和进展记录将被永久删除。',
+  empty: '{{period}} 还没有目标',
+  emptyHint: '点击 + 设定你在该季度想达成的目标。',
+  visibility: '公司全体成员可见。',
+  period: '季度',
+  progress: '进度',
+  keyResult: {
+    one: '关键结果',
+    all: '关键结果',
+    add: '添加关键结果',
+    rename: '修改关键结果',
+    remove: '删除关键结果',
+    removeHint: '“{{title}}”及其进展记录将被永久删除。',
+    hint: '应当可以衡量，例如“签约 10 家新客户”。',
+    none: '还没有关键结果',
+    noneHint: '目标进度是各关键结果进度的平均值。',
+  },
+  checkIn: {
+    action: '更新进展',
+    save: '保存进展',
+    comment: '说明（选填）',
+    showAll: '查看全部 {{total}} 条进展',
+  },
+};

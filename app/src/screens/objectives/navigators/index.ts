@@ -1,3 +1,26 @@
 import type {AppArea} from 'layouts/area';
+import {ObjectiveDetail} from '../ObjectiveDetail';
+import {ObjectiveList} from '../ObjectiveList';
 
-export const objectives: AppArea = {stacks: []};
+declare module 'lib/navigation' {
+  interface ScreenParams {
+    Objectives: undefined;
+    Objective: {id: string};
+  }
+}
+
+export const objectives: AppArea = {
+  stacks: [
+    {
+      root: 'Objectives',
+      label: 'objectives.title',
+      icon: 'bullseye-arrow',
+      group: 'work',
+      audience: 'members',
+      screens: {
+        Objectives: {component: ObjectiveList, path: 'objectives'},
+        Objective: {component: ObjectiveDetail, path: 'objectives/:id'},
+      },
+    },
+  ],
+};

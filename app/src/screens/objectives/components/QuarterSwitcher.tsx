@@ -1,0 +1,12 @@
+import type {ReactNode} from 'react';
+import {addQuarters} from '@workplace/core/objectives';
+import {PeriodSwitcher} from 'components/PeriodSwitcher';
+
+interface Props {
+  value: string;
+  onChange(period: string): void;
+}
+
+export function QuarterSwitcher({value, onChange}: Props): ReactNode {
+  return <PeriodSwitcher label={value} onStep={step => onChange(addQuarters(value, step))} />;
+}
