@@ -20,7 +20,7 @@ const RENEW_MS = 5 * SECOND;
 const FRESH_MS = 30 * SECOND;
 
 /** Whether a fix still says where the person is. */
-export const isFresh = (fix: Fix): boolean => Math.abs(Date.now() - fix.takenAt) <= FRESH_MS;
+const isFresh = (fix: Fix): boolean => Math.abs(Date.now() - fix.takenAt) <= FRESH_MS;
 
 interface Whereabouts {
   fix?: Fix;
@@ -31,6 +31,8 @@ interface Whereabouts {
 
 export interface Watched extends Whereabouts {
   retry(): void;
+  /** The fix on show if it is still fresh, else a new one. */
+  current(): Promise<Fix>;
 }
 
 const watchFocus = (notify: () => void): (() => void) => focusManager.subscribe(notify);
@@ -78,7 +80,9 @@ export function usePosition(wanted: boolean): Watched {
   const retry = useCallback(() => {
     requestPermission('location').finally(() => setAttempt(count => count + 1));
   }, []);
-  return {...state, retry};
+  const {fix: shown} = state;
+  const current = async (): Promise<Fix> => (shown && isFresh(shown) ? shown : locate());
+  return {...state, retry, current};
 }
 
 async function look(): Promise<Whereabouts> {

@@ -23,6 +23,7 @@ export type PunchFlag = (typeof PUNCH_FLAGS)[number];
 
 export const CLOCK_TOLERANCE_MS = 3 * MINUTE;
 export const POOR_ACCURACY_M = 200;
+export const MAX_PUNCH_NOTE = 1000;
 
 export const punchInputSchema = z.object({
   id: id.optional(),
@@ -36,7 +37,7 @@ export const punchInputSchema = z.object({
   mocked: z.boolean().nullish(),
   /** Set when the phone's clock was over 3 minutes behind the latest server time it had seen. */
   clockBehind: z.boolean().nullish(),
-  note: text(1000).nullish(),
+  note: text(MAX_PUNCH_NOTE).nullish(),
   photoUrl: mediaUrl.nullish(),
 });
 export type PunchInput = z.infer<typeof punchInputSchema>;

@@ -120,6 +120,29 @@ export function useOwnBook(): Loaded<Book> {
   return {data: useBookOf(query.data?.ledger), query};
 }
 
+/** Stands in until a ledger has been fetched: no rules, and only the punches that wait in the queue. */
+export function useBlankBook(): Book {
+  const {id, company} = useMe();
+  const timeZone = company?.timeZone ?? 'UTC';
+  const blank = useMemo<Ledger>(
+    () => ({
+      userId: id,
+      setup: {timeZone, rules: [], closures: []},
+      assignments: [],
+      stays: [],
+      punches: [],
+      absences: [],
+      adjustments: [],
+      people: [],
+    }),
+    [id, timeZone],
+  );
+  return useBookOf(blank) as Book;
+}
+
+export const nameIn = ({people}: Ledger, userId: string): string =>
+  people.find(person => person.id === userId)?.name ?? '';
+
 export interface JudgedRange extends Book {
   days: Day<LedgerPunch>[];
 }

@@ -1,1 +1,3 @@
-export {};
+export * from './correction';
+export * from './next';
+export * from './reminders';

@@ -5,6 +5,7 @@ import type {Day, Exception} from '@workplace/core/attendance';
 import {Chip} from 'components/Chip';
 import {Stack} from 'components/Stack';
 import type {Tone} from 'theme';
+import {absenceInWords} from '../words';
 
 export interface Status {
   label: string;
@@ -27,11 +28,7 @@ function circumstancesOf(day: Day, t: TFunction): Status[] {
     .filter(
       cover => !cover.setAside && (cover.minutes > 0 || !shift || cover.absence.type === 'trip'),
     )
-    .map(({absence}) =>
-      absence.type === 'trip'
-        ? t('punching.status.trip')
-        : t(`punching.leaveTypes.${absence.leaveType ?? 'other'}`),
-    );
+    .map(cover => absenceInWords(cover.absence, t));
   const statuses = [...new Set(absences)].map((label): Status => ({label, tone: 'info'}));
   if (day.fieldDay) {
     statuses.push({label: t('punching.status.field'), tone: 'info'});

@@ -1,23 +1,45 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {currentDay} from '@workplace/core/attendance';
+import {nextPunch} from '@workplace/core/attendance';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
+import {Text} from 'components/Text';
+import {formatDay} from 'lib/format';
 import {useScreens} from 'lib/navigation';
-import {useNow} from 'lib/useNow';
-import {useOwnBook} from 'services/attendance/ledger';
+import {useToday} from 'services/attendance/today';
+import {dutyInWords} from '../words';
 import {DayChips} from './DayChips';
+import {LastPunch} from './LastPunch';
+import {KIND_ICONS} from './PunchChips';
+import {RefusedPunches} from './PunchNotices';
 
-/** Today's status for Home, one tap from Check-in. */
+/** Today's status for Home. Its button opens Check-in, whose main button is the same punch. */
 export function PunchStatusCard(): ReactNode {
   const {t} = useTranslation();
   const screens = useScreens();
-  const {data: book} = useOwnBook();
-  const now = useNow();
+  const today = useToday();
+  const {day, now, known, query} = today;
+  const next = nextPunch(day, now);
+  // Once the day's work is done, nothing here should look like a call to act.
+  const called = day.openSince !== null || (!day.attended && (day.expected || !day.workDate.shift));
   return (
-    <Card>
-      {book && <DayChips day={currentDay(book.rulebook, book.facts, now)} />}
-      <Button label={t('punching.title')} onPress={() => screens.navigate('CheckIn')} />
+    <Card title={formatDay(day.date)}>
+      {known && <DayChips day={day} />}
+      <LastPunch today={today} />
+      {!day.attended && (
+        <Text ink="muted">
+          {known
+            ? dutyInWords(day, t)
+            : t(query.isError ? 'punching.rule.unknown' : 'punching.rule.loading')}
+        </Text>
+      )}
+      <RefusedPunches />
+      <Button
+        kind={called ? 'main' : 'outlined'}
+        icon={KIND_ICONS[next]}
+        label={t(`punching.go.${next}`)}
+        onPress={() => screens.navigate('CheckIn')}
+      />
     </Card>
   );
 }

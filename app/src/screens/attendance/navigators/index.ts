@@ -2,10 +2,15 @@ import type {AppArea} from 'layouts/area';
 import {queuedPunch} from 'services/attendance/ledger';
 import {CheckIn} from '../CheckIn';
 import {DayDetail} from '../DayDetail';
+import {FieldCheckIn} from '../FieldCheckIn';
+import {Punched} from '../Punched';
+import {ShiftReminders} from '../ShiftReminders';
 
 declare module 'lib/navigation' {
   interface ScreenParams {
     CheckIn: undefined;
+    FieldCheckIn: undefined;
+    Punched: {id: string};
     Day: {date: string; userId?: string};
   }
 }
@@ -20,9 +25,12 @@ export const attendance: AppArea = {
       audience: 'members',
       screens: {
         CheckIn: {component: CheckIn, path: 'check-in'},
+        FieldCheckIn: {component: FieldCheckIn, path: 'check-in/field'},
+        Punched: {component: Punched, path: 'punches/:id'},
         Day: {component: DayDetail, path: 'days/:date'},
       },
     },
   ],
   queued: [queuedPunch],
+  Background: ShiftReminders,
 };
