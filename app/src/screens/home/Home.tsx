@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Awaiting} from 'components/Awaiting';
 import {Screen} from 'layouts/Screen';
 import {useScreens} from 'lib/navigation';
+import {PunchStatusCard} from 'screens/attendance/components/PunchStatusCard';
 import {useUnreadAnnouncements} from 'services/announcements';
 import {useAgenda} from 'services/home';
 import {useMe} from 'store';
@@ -27,6 +28,7 @@ export function Home(): ReactNode {
     <Screen title={t('home.title')} query={query}>
       <QueueNotice />
       {role === 'admin' && <SetupCard />}
+      {role && <PunchStatusCard />}
       {KINDS.map(kind => (
         <ShortList
           key={kind}
