@@ -7,6 +7,7 @@ import {rules} from './attendance/rules';
 import {statistics} from './attendance/statistics';
 import {companies} from './companies';
 import {customers} from './customers';
+import {customerTools} from './customers/tools';
 import {exportsArea} from './exports';
 import {home} from './home';
 import {learning} from './learning';
@@ -27,6 +28,7 @@ export const areas: readonly Area[] = [
   statistics,
   approvals,
   customers,
+  customerTools,
   tasks,
   reports,
   announcements,

@@ -38,6 +38,9 @@ export async function duplicateWarning(
   return possibleDuplicate('held', person(hidden.ownerId).name);
 }
 
+export const lockPhones = (tx: Transaction, actor: Actor, scope: Scope): Promise<void> =>
+  tx.lock(`phones:${scope === 'company' ? actor.companyId : actor.userId}`);
+
 /** Of two people who claim one number at the same moment, the second is warned. */
 export async function refuseDuplicate(
   tx: Transaction,
@@ -45,7 +48,7 @@ export async function refuseDuplicate(
   scope: Scope,
   phoneKey: string | null,
 ): Promise<void> {
-  await tx.lock(`phones:${scope === 'company' ? actor.companyId : actor.userId}`);
+  await lockPhones(tx, actor, scope);
   const warning = await duplicateWarning(tx, actor, scope, phoneKey);
   if (warning) {
     throw warning;

@@ -4,6 +4,7 @@ import type {ApprovalTables} from '../approvals/tables';
 import type {AttendanceTables} from '../attendance/tables';
 import type {CompanyTables} from '../companies/tables';
 import type {CustomerTables} from '../customers/tables';
+import type {CustomerToolTables} from '../customers/tools/tables';
 import type {LearningTables} from '../learning/tables';
 import type {MailTables} from '../mail/tables';
 import type {MediaTables} from '../media/tables';
@@ -22,6 +23,7 @@ export interface Tables
     AttendanceTables,
     ApprovalTables,
     CustomerTables,
+    CustomerToolTables,
     TaskTables,
     ReportTables,
     AnnouncementTables,

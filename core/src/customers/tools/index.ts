@@ -1,1 +1,3 @@
 export * from './card';
+export * from './importing';
+export * from './report';

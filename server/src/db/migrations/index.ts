@@ -10,6 +10,7 @@ import {up as objectives} from './0008-objectives';
 import {up as talk} from './0009-talk';
 import {up as notes} from './0010-notes';
 import {up as learning} from './0011-learning';
+import {up as customerTools} from './0012-customer-tools';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Record<string, (tx: Transaction) => Promise<void>> = {
@@ -24,4 +25,5 @@ export const migrations: Record<string, (tx: Transaction) => Promise<void>> = {
   '0009-talk': talk,
   '0010-notes': notes,
   '0011-learning': learning,
+  '0012-customer-tools': customerTools,
 };

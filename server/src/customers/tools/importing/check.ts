@@ -1,0 +1,73 @@
+import {date, email, instant, say, timeOfDay, wordedIn, type Text} from '@workplace/core';
+import {customerFields, MORNING, phoneKeyOf, type CustomerFields} from '@workplace/core/customers';
+import {instantAt, toIso} from '@workplace/core/time';
+import type {Actor} from '../../../accounts/actor';
+import {TEXT_FIELDS, type Entry} from './entry';
+import {FIELD_NAMES, REASONS} from './reasons';
+
+export interface Candidate {
+  entry: Entry;
+  fields: CustomerFields;
+  phoneKey: string | null;
+  notes: string[];
+}
+
+/** From twelve digits a spreadsheet shows 4.41235E+11, and saving that again leaves 441235000000. */
+const ROUNDED = /^[+-]?\d(?:[.,]\d+)?e\+?\d+$|^\d{6}0{6,}$/i;
+/** Only year first: 03/04/2026 is in March or in April, depending on who wrote it. */
+const WALL_CLOCK = /^(\d{4})[-/.年](\d\d?)[-/.月](\d\d?)日?(?:[ T](\d\d?:\d\d)(?::\d\d)?)?$/;
+
+function instantOf(text: string, zone: string): string | null {
+  const [, year, month = '', day = '', time = MORNING] = WALL_CLOCK.exec(text) ?? [];
+  const on = date.safeParse(`${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`).data;
+  const at = timeOfDay.safeParse(time.padStart(5, '0')).data;
+  return on && at ? toIso(instantAt(on, at, zone)) : (instant.safeParse(text).data ?? null);
+}
+
+const oneLine = (text = ''): string => text.normalize('NFC').replace(/\s+/g, ' ').trim();
+
+/** What an entry would be stored as, or the reason why it cannot be. */
+export function checkEntry(entry: Entry, {language, region, timeZone}: Actor): Candidate | string {
+  const about = (reason: Text, value = ''): string =>
+    say(reason, language, {value: value.slice(0, 60)});
+  const [name, org, title, phone = '', mailbox = '', addressText] = TEXT_FIELDS.map(field =>
+    oneLine(entry[field]),
+  );
+  if (entry.fault || !(name || org)) {
+    return about(entry.fault ?? REASONS.noName);
+  }
+  if (ROUNDED.test(phone)) {
+    return about(REASONS.roundedPhone, phone);
+  }
+  const nextFollowUpAt = entry.nextFollowUp ? instantOf(entry.nextFollowUp, timeZone) : undefined;
+  if (nextFollowUpAt === null) {
+    return about(REASONS.unclearTime, entry.nextFollowUp);
+  }
+  // A number that passed through a column of decimals ends in ".0".
+  const number = phone.replace(/^(\d+)\.0$/, '$1');
+  const phoneKey = phoneKeyOf(number, region);
+  const address = email.safeParse(mailbox.replace(/^mailto:/i, '').split(/[;,]/)[0]).data;
+  const {data: fields, error} = customerFields.safeParse(
+    {
+      name: name || org,
+      org: org || null,
+      title: title || null,
+      phone: phoneKey && number,
+      email: address ?? null,
+      addressText: addressText || null,
+      tags: entry.tags,
+      nextFollowUpAt,
+    },
+    wordedIn(language),
+  );
+  if (!fields) {
+    const [issue] = error.issues;
+    const field = FIELD_NAMES[String(issue?.path[0])]?.[language] ?? '';
+    return say(REASONS.invalid, language, {field, problem: issue?.message ?? ''});
+  }
+  const notes = [
+    ...(phone && !phoneKey ? [about(REASONS.noDigits, phone)] : []),
+    ...(mailbox && !address ? [about(REASONS.badEmail, mailbox)] : []),
+  ];
+  return {entry, fields, phoneKey, notes};
+}

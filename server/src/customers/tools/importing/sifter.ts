@@ -1,0 +1,94 @@
+import {say, type ParsedOf} from '@workplace/core';
+import type {importApi, ImportRemark} from '@workplace/core/customers/tools';
+import type {Actor} from '../../../accounts/actor';
+import type {Reader} from '../../../db/database';
+import {duplicateWarning} from '../../duplicates';
+import {checkEntry, type Candidate} from './check';
+import type {Entry} from './entry';
+import {identityOf, Register, storedLike, type Stored} from './known';
+import {REASONS} from './reasons';
+
+export type ImportOptions = ParsedOf<typeof importApi.run>['query'];
+
+/** Decides, batch by batch, which rows of one file are new, and keeps the reasons for the rest. */
+export class Sifter {
+  readonly accepted: Candidate[] = [];
+  readonly skipped: ImportRemark[] = [];
+  readonly notes: ImportRemark[] = [];
+  sharingPhones = 0;
+  private readonly inFile = new Register<Entry>();
+  private readonly firstWithPhone = new Map<string | null, Entry>();
+
+  constructor(
+    private readonly actor: Actor,
+    private readonly options: ImportOptions,
+  ) {}
+
+  async sift(reader: Reader, entries: readonly Entry[]): Promise<Candidate[]> {
+    const {actor, options} = this;
+    const checked = entries.map(entry => ({entry, candidate: checkEntry(entry, actor)}));
+    const candidates = checked.flatMap(({candidate}) =>
+      typeof candidate === 'string' ? [] : candidate,
+    );
+    const stored = await storedLike(reader, actor, options.scope, candidates);
+    const before = this.accepted.length;
+    for (const {entry, candidate} of checked) {
+      if (typeof candidate === 'string') {
+        this.remark(this.skipped, entry, candidate);
+        continue;
+      }
+      const reason = await this.objection(reader, candidate, stored);
+      if (reason) {
+        this.remark(this.skipped, entry, reason);
+      } else {
+        this.accept(candidate);
+      }
+    }
+    return this.accepted.slice(before);
+  }
+
+  private async objection(
+    reader: Reader,
+    candidate: Candidate,
+    stored: Stored,
+  ): Promise<string | undefined> {
+    const {actor, options} = this;
+    const {language} = actor;
+    const {phoneKey} = candidate;
+    const earlier = this.inFile.find(identityOf(candidate));
+    if (earlier) {
+      return say(REASONS.repeated, language, {place: earlier.place[language]});
+    }
+    if (stored.customers.find(identityOf(candidate))) {
+      return REASONS.known[language];
+    }
+    // Colleagues in one file often share a switchboard, and that clashes with nobody's claim.
+    const clashes = stored.phoneKeys.has(phoneKey) && !this.firstWithPhone.has(phoneKey);
+    if (!clashes || options.allowDuplicate === 'true') {
+      return undefined;
+    }
+    this.sharingPhones++;
+    return (await duplicateWarning(reader, actor, options.scope, phoneKey))?.text[language];
+  }
+
+  private accept(candidate: Candidate): void {
+    const {language} = this.actor;
+    const {entry, phoneKey, notes} = candidate;
+    const sharer = this.firstWithPhone.get(phoneKey);
+    if (sharer) {
+      notes.push(say(REASONS.sharedPhone, language, {place: sharer.place[language]}));
+    } else if (phoneKey) {
+      this.firstWithPhone.set(phoneKey, entry);
+    }
+    if (notes.length > 0) {
+      this.remark(this.notes, entry, notes.join(' '));
+    }
+    this.inFile.add(identityOf(candidate), entry);
+    this.accepted.push(candidate);
+  }
+
+  private remark(list: ImportRemark[], entry: Entry, reason: string): void {
+    const name = (entry.name || entry.org || entry.email || entry.phone || '').slice(0, 120);
+    list.push({row: entry.row, place: entry.place[this.actor.language], name, reason});
+  }
+}

@@ -1,0 +1,85 @@
+import {setImmediate} from 'node:timers/promises';
+import type VCard from 'vcf';
+import {fill} from '@workplace/core';
+import {addressLine, fullName, isOwnTag, type Entry} from './entry';
+import {REASONS} from './reasons';
+
+type Property = VCard.Property & {encoding?: string; charset?: string; pref?: string};
+
+const CARD = {en: 'Card {row}', zh: '第 {row} 张名片'};
+const QUOTED_PRINTABLE = /^[^:]*QUOTED-PRINTABLE/i;
+
+/** As `vcf` needs it: CRLF, no quoted-printable soft breaks, and no colon before a line's value. */
+function prepare(card: string): string {
+  const lines: string[] = [];
+  for (const line of card.split('\n')) {
+    const last = lines.at(-1);
+    if (last?.endsWith('=') && QUOTED_PRINTABLE.test(last)) {
+      lines[lines.length - 1] = last.slice(0, -1) + line;
+    } else {
+      lines.push(line);
+    }
+  }
+  return lines
+    .join('\r\n')
+    .replace(/\r\n[ \t]/g, '')
+    .replace(/;(?:LABEL|GEO)="[^"]*"/gi, '');
+}
+
+type Decode = (quotedPrintable: Buffer) => Buffer;
+
+function rawText(property: Property | undefined, decode: Decode): string {
+  const value = property?.valueOf() ?? '';
+  const encoded = property?.is('quoted-printable') || /quoted/i.test(property?.encoding ?? '');
+  return encoded
+    ? new TextDecoder(property?.charset, {fatal: true}).decode(decode(Buffer.from(value)))
+    : value;
+}
+
+const unescaped = (text: string): string =>
+  text.replace(/\\(.)/g, (_, mark: string) => (/n/i.test(mark) ? '\n' : mark)).trim();
+
+/** What the card prefers comes first, then the types listed. */
+function preferred(properties: Property[], ...types: string[]): Property[] {
+  const rank = (property: Property): number =>
+    property.pref || property.is('pref')
+      ? -1
+      : [...types.map(type => property.is(type)), true].indexOf(true);
+  return properties.filter(property => property.valueOf()).sort((a, b) => rank(a) - rank(b));
+}
+
+function fieldsOf(card: VCard, decode: Decode): Partial<Entry> {
+  const textOf = (property: Property | undefined): string => unescaped(rawText(property, decode));
+  const partsOf = (property: Property | undefined, separator = /(?<!\\);/): string[] =>
+    rawText(property, decode).split(separator).map(unescaped);
+  const all = (name: string): Property[] => [card.data[name] ?? []].flat();
+  const [family, given, middle] = partsOf(all('n')[0]);
+  const phones = preferred(all('tel'), 'cell', 'work')
+    .filter(phone => !phone.is('fax') && !phone.is('pager'))
+    .map(phone => textOf(phone).replace(/^tel:/i, ''));
+  return {
+    name: textOf(all('fn')[0]) || fullName(given, middle, family),
+    org: partsOf(all('org')[0])[0],
+    title: textOf(all('title')[0] ?? all('role')[0]),
+    phone: phones.find(phone => /\d/.test(phone)) ?? phones[0],
+    email: textOf(preferred(all('email'), 'work')[0]),
+    addressText: addressLine(partsOf(preferred(all('adr'), 'work')[0])),
+    tags: partsOf(all('categories')[0], /(?<!\\),/).filter(isOwnTag),
+  };
+}
+
+export async function readCards(cards: readonly string[]): Promise<Entry[]> {
+  const [{default: Card}, {decode}] = await Promise.all([import('vcf'), import('libqp')]);
+  const entries: Entry[] = [];
+  for (const text of cards) {
+    const row = entries.length + 1;
+    const at = {row, place: fill(CARD, {row})};
+    try {
+      entries.push({...at, ...fieldsOf(new Card().parse(prepare(text)), decode)});
+    } catch {
+      entries.push({...at, fault: REASONS.brokenCard});
+    }
+    await setImmediate();
+  }
+  return entries;
+}

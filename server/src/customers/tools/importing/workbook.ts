@@ -1,0 +1,93 @@
+import {setImmediate} from 'node:timers/promises';
+import {Refusal} from '@workplace/core';
+import {importRefusals, MAX_UNZIPPED_BYTES} from '@workplace/core/customers/tools';
+import {SECOND, toIso} from '@workplace/core/time';
+import type {Contents} from './entry';
+import {readTable} from './table';
+
+const CHUNK = 16 * 1024;
+/** The reader fills the whole rectangle up to a sheet's last row and column, however empty it is. */
+const MAX_CELLS = 5_000_000;
+const LAST_ROW = 1_048_576;
+const ROW_NUMBER = /<(?:\w+:)?row\s[^<>]*?\br\s*=\s*["']([^"'<>]*)/g;
+const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br\s*=\s*["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>/g;
+
+/** The XML files of the workbook. Sizes are counted, since a zip file's own word may be wrong. */
+async function unzip(bytes: Buffer): Promise<Buffer[]> {
+  const {Unzip, UnzipInflate} = await import('fflate');
+  const parts: Uint8Array[][] = [];
+  let size = 0;
+  const zip = new Unzip(file => {
+    const chunks: Uint8Array[] = [];
+    parts.push(chunks);
+    file.ondata = (error, chunk) => {
+      if (error) {
+        throw error;
+      }
+      size += chunk.length;
+      chunks.push(chunk);
+    };
+    if (/\.(?:xml|rels)$/i.test(file.name)) {
+      file.start();
+    }
+  });
+  zip.register(UnzipInflate);
+  for (let start = 0; start < bytes.length; start += CHUNK) {
+    zip.push(bytes.subarray(start, start + CHUNK), start + CHUNK >= bytes.length);
+    if (size > MAX_UNZIPPED_BYTES) {
+      throw importRefusals.workbookTooLarge();
+    }
+    await setImmediate();
+  }
+  return parts.map(chunks => Buffer.concat(chunks));
+}
+
+const columnNumber = (letters: string): number =>
+  [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
+
+function cellsSpanned(xml: string): number {
+  let [lastRow, rows, columns] = [0, 0, 0];
+  for (const [, row] of xml.matchAll(ROW_NUMBER)) {
+    lastRow = Math.max(lastRow, Number(row));
+  }
+  for (const [, letters = '', row] of xml.matchAll(FILLED_CELL)) {
+    rows = Math.max(rows, Number(row));
+    columns = Math.max(columns, columnNumber(letters));
+  }
+  return lastRow <= LAST_ROW ? lastRow + rows * columns : Infinity;
+}
+
+/** A date cell has no zone. It is read as if in UTC, a hair off the second. */
+const textOf = (cell: unknown): string =>
+  cell instanceof Date
+    ? toIso(Math.round(cell.getTime() / SECOND) * SECOND)
+        .slice(0, 19)
+        .replace('T00:00:00', '')
+    : String(cell ?? '');
+
+/** The customers of every sheet that has headings. */
+export async function readWorkbook(bytes: Buffer): Promise<Contents | null> {
+  const {default: readWorkbookFile} = await import('read-excel-file/node');
+  try {
+    const cells = (await unzip(bytes)).reduce((sum, xml) => sum + cellsSpanned(String(xml)), 0);
+    if (cells > MAX_CELLS) {
+      throw importRefusals.workbookTooLarge();
+    }
+    const sheets = await readWorkbookFile(bytes);
+    const tables = sheets.flatMap(
+      ({sheet, data}) =>
+        readTable(
+          data.map(row => row.map(textOf)),
+          sheets.length > 1 ? sheet : undefined,
+        ) ?? [],
+    );
+    return tables.length === 0
+      ? null
+      : {
+          entries: tables.flatMap(table => table.entries),
+          unusedColumns: [...new Set(tables.flatMap(table => table.unusedColumns))],
+        };
+  } catch (error) {
+    throw error instanceof Refusal ? error : importRefusals.unreadableWorkbook();
+  }
+}
