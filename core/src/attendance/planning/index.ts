@@ -1,4 +1,5 @@
 export * from './calendarImport';
+export * from './coordinates';
 export * from './presets';
 export * from './preview';
 export * from './versions';

@@ -1,5 +1,5 @@
-import {addDays, dateAt} from '../../time';
-import type {RuleFields} from '../rule';
+import {addDays, dateAt, MINUTE, minutesOf, toIso} from '../../time';
+import {minutesInto, type Hours, type RuleFields} from '../rule';
 import {shiftOn} from '../workDate';
 
 type Preset = Omit<RuleFields, 'name' | 'timeZone' | 'effectiveFrom'>;
@@ -36,4 +36,13 @@ export function proposedEffectiveDate(
   const today = dateAt(now, rule.timeZone);
   const shift = shiftOn({...rule, effectiveFrom: today}, today);
   return isFirst && now < (shift?.end ?? Infinity) ? today : addDays(today, 1);
+}
+
+/** A break to start from: an hour, or half of one in a short shift, around the middle. */
+export function middleBreak({startTime, endTime}: Hours): Pick<Hours, 'breakStart' | 'breakEnd'> {
+  const shiftMin = minutesInto(startTime, endTime);
+  const breakMin = shiftMin > 6 * 60 ? 60 : 30;
+  const from = minutesOf(startTime) + Math.floor((shiftMin - breakMin) / 2 / 30) * 30;
+  const timeOf = (minutes: number): string => toIso(minutes * MINUTE).slice(11, 16);
+  return {breakStart: timeOf(from), breakEnd: timeOf(from + breakMin)};
 }

@@ -1,0 +1,90 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  stateOfVersion,
+  type RuleDetail,
+  type RuleVersion,
+  type VersionState,
+} from '@workplace/core/attendance';
+import {Card} from 'components/Card';
+import {Chip} from 'components/Chip';
+import {IconButton} from 'components/IconButton';
+import {Row} from 'components/Row';
+import {Stack} from 'components/Stack';
+import {Text} from 'components/Text';
+import {formatDay, formatMoment} from 'lib/format';
+import {useScreens} from 'lib/navigation';
+import type {Tone} from 'theme';
+import {useNames} from '../useNames';
+import {changesBetween, memberChanges, summaryOf, todayFor} from '../words';
+
+const TONES: Record<VersionState, Tone> = {
+  inForce: 'good',
+  scheduled: 'warn',
+  ended: 'neutral',
+  replaced: 'neutral',
+};
+
+interface Props {
+  rule: RuleDetail;
+  version: RuleVersion;
+  previous: RuleVersion | undefined;
+}
+
+function VersionRow({rule, version, previous}: Props): ReactNode {
+  const {t} = useTranslation();
+  const screens = useScreens();
+  const namesOf = useNames();
+  const state = stateOfVersion(rule.versions, version, todayFor(rule));
+  const moved = (joins: boolean): string[] =>
+    namesOf(
+      rule.moves
+        .filter(move => move.revision === version.revision && move.joins === joins)
+        .map(move => move.userId),
+    );
+  const lines = [
+    ...(previous ? changesBetween(previous, version) : [summaryOf(version)]),
+    ...memberChanges(moved(true), moved(false)),
+  ];
+  const date = formatDay(version.effectiveFrom);
+  return (
+    <Row
+      title={t('rules.history.from', {date, number: version.number})}
+      actions={
+        state === 'scheduled' && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('rules.history.edit', {date})}
+            onPress={() => screens.navigate('ChangeRule', {ruleId: rule.id, versionId: version.id})}
+          />
+        )
+      }>
+      <Stack row>
+        <Chip tone={TONES[state]} label={t(`rules.history.states.${state}`)} />
+      </Stack>
+      {(lines.length > 0 ? lines : [t('rules.history.same')]).map(line => (
+        <Text key={line}>{line}</Text>
+      ))}
+      <Text size="small" ink="muted">
+        {t('rules.history.saved', {
+          name: rule.authors.find(author => author.id === version.createdBy)?.name,
+          at: formatMoment(version.createdAt, rule.timeZone),
+        })}
+      </Text>
+    </Row>
+  );
+}
+
+/** Every version, the latest effective date first, each with how it differs from the one before. */
+export function History({rule}: {rule: RuleDetail}): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <Card flush title={t('rules.history.title')}>
+      {rule.versions
+        .map((version, index, all) => (
+          <VersionRow key={version.id} rule={rule} version={version} previous={all[index - 1]} />
+        ))
+        .reverse()}
+    </Card>
+  );
+}
