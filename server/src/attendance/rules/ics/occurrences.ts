@@ -12,6 +12,7 @@ const MAX_RULE_LENGTH = 500;
 /** Candidate dates tried for one event: enough for a weekly one that began decades ago. */
 const MAX_STEPS = 4000;
 const FREQUENCIES = ['DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY'];
+const DAY_PARTS = ['byday', 'bymonthday', 'byyearday', 'byweekno'];
 
 /**
  * A written date or time on its own wall clock, as milliseconds. A holiday is the same date
@@ -92,7 +93,11 @@ function expand(
   for (let next = iterator.next(); next; next = iterator.next()) {
     starts.push(next.toString().slice(0, 10) + start.slice(10));
   }
-  return starts.filter(one => onTheWall(one, zone) <= ends);
+  // ical.js turns a yearly 29 February into 1 March in other years, where the standard skips it.
+  const keepsDay = rule.freq === 'YEARLY' && DAY_PARTS.every(part => rule[part] === undefined);
+  return starts.filter(
+    one => onTheWall(one, zone) <= ends && (!keepsDay || one.slice(8, 10) === start.slice(8, 10)),
+  );
 }
 
 export const repeats = (event: CalendarEvent): boolean => event.rules.length > 0;
