@@ -17,3 +17,13 @@ export function phoneKeyOf(typed: string | null | undefined, region: string | nu
 export function nationalDigitsOf(phoneKey: string): string {
   return digitsOf(parsePhoneNumberFromString(phoneKey)?.formatNational() ?? phoneKey);
 }
+
+/**
+ * What to hand to the dialler. A number without a country code is dialled as typed, less any
+ * extension: the region that it was read in is good enough for a warning, but not for a call.
+ */
+export function numberToDial(typed: string | null): string | null {
+  const plain = (typed ?? '').normalize('NFKC');
+  const international = parsePhoneNumberFromString(plain)?.number;
+  return international ?? (digitsOf(/\d[\d\s()./-]*/.exec(plain)?.[0] ?? '') || null);
+}

@@ -1,6 +1,7 @@
 import type {SelectQueryBuilder} from 'kysely';
 import {rightsOver, type Customer, type Viewer} from '@workplace/core/customers';
 import type {Actor} from '../accounts/actor';
+import {holdMembers} from '../companies/membership';
 import {membershipOf} from '../companies/queries';
 import type {Database, Reader, Transaction} from '../db/database';
 import {found} from '../db/records';
@@ -47,7 +48,7 @@ export function writeAs<Result>(
     if (!actor.companyId) {
       return work(tx, actor);
     }
-    await tx.lock(`members:${actor.companyId}`, 'shared');
+    await holdMembers(tx, actor.companyId);
     const membership = await membershipOf(tx, actor.userId);
     const stays = membership?.companyId === actor.companyId;
     return work(

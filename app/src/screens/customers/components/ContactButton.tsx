@@ -1,0 +1,35 @@
+import type {ReactNode} from 'react';
+import {Linking} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {numberToDial, type Customer} from '@workplace/core/customers';
+import {Button, type ButtonProps} from 'components/Button';
+import {showToast} from 'lib/toast';
+import type {OpenSheet} from './FollowUpSheets';
+
+const WAYS = {
+  call: {icon: 'phone-outline', method: 'call', scheme: 'tel'},
+  message: {icon: 'message-outline', method: 'message', scheme: 'sms'},
+  email: {icon: 'email-outline', method: 'message', scheme: 'mailto'},
+} as const;
+
+interface Props extends Pick<ButtonProps, 'kind'> {
+  way: keyof typeof WAYS;
+  customer: Customer;
+  onOpen(sheet: OpenSheet): void;
+}
+
+/** Opens the dialler, messages or mail, with the offer to log it waiting for the user's return. */
+export function ContactButton({way, customer, kind, onOpen}: Props): ReactNode {
+  const {t} = useTranslation();
+  const {icon, method, scheme} = WAYS[way];
+  const address = way === 'email' ? customer.email : numberToDial(customer.phone);
+
+  function reach(): void {
+    onOpen({kind: 'log', customer, method});
+    Linking.openURL(`${scheme}:${address}`).catch(() => showToast(t('customers.contact.noApp')));
+  }
+
+  return address ? (
+    <Button grow kind={kind} icon={icon} label={t(`customers.contact.${way}`)} onPress={reach} />
+  ) : null;
+}

@@ -1,0 +1,5 @@
+export * from './detail';
+export * from './lists';
+export * from './own';
+export * from './queued';
+export * from './writes';
