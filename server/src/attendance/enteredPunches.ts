@@ -33,7 +33,7 @@ export async function checkEntry(
   const policy = await holdPolicy(tx, companyId);
   const {rulebook} = policy;
   const facts = await factsAround(tx, policy, userId, at);
-  const punch: PunchFact = {id: '', kind, at, lat: null, lng: null, closureId: null};
+  const punch: PunchFact = {id: 'proposed', kind, at, lat: null, lng: null, closureId: null};
   const {workDate} = judgePunch(rulebook, facts, punch, Date.now()).day;
   // By the day, not the instant: someone who joins at 10:00 may have been at work since 09:00.
   if (
