@@ -23,7 +23,7 @@ export type ReviewFlag = (typeof REVIEW_FLAGS)[number];
 /** `month`, or `from` and `to`. */
 const teamQuery = z
   .object({month: month.optional(), from: date.optional(), to: date.optional(), ...paging})
-  .overwrite(query => (query.month ? {...query, ...monthRange(query.month)} : query))
+  .transform(query => (query.month ? {...query, ...monthRange(query.month)} : query))
   .pipe(dateRange.safeExtend(paging));
 
 const member = {userId: id, name: z.string(), avatarUrl: z.string().nullable()};

@@ -1,4 +1,5 @@
 export * from './api';
+export * from './hours';
 export * from './marks';
 export * from './today';
 export * from './trend';

@@ -13,6 +13,7 @@ export const DAY_MARKS = [
   'trip',
   'field',
   'present',
+  'excused',
   'holiday',
 ] as const;
 export type DayMark = (typeof DAY_MARKS)[number];
@@ -32,6 +33,7 @@ export function marksOf(day: Day): DayMark[] {
     trip: isAway(day, 'trip'),
     field: day.fieldDay,
     present: day.attended && !day.fieldDay && day.exceptions.length === 0,
+    excused: day.excused.length > 0,
     holiday: day.workDate.entry?.kind === 'holiday',
   };
   const others = Object.entries(holds).flatMap(([mark, held]) => (held ? [mark] : []));

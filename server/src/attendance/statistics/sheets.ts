@@ -1,5 +1,5 @@
 import {refuse, say, type Language} from '@workplace/core';
-import {FIGURE_NAMES, marksOf, type Figure, type JudgedPunch} from '@workplace/core/attendance';
+import {FIGURE_NAMES, marksOf, isDuration, type JudgedPunch} from '@workplace/core/attendance';
 import {datesIn, wallClock, type DateRange} from '@workplace/core/time';
 import {isMember, type Actor} from '../../accounts/actor';
 import type {Exporter} from '../../area';
@@ -26,15 +26,13 @@ type LayoutIn = (language: Language, range: DateRange) => Layout;
 
 const decimalHours = (minutes: number): number => Math.round((minutes * 100) / 60) / 100;
 
-const isMinutes = (figure: Figure): boolean => figure.endsWith('Min');
-
 const summary: LayoutIn = language => ({
   name: WORDS.summary[language],
   headers: [
     WORDS.rule[language],
     ...FIGURE_NAMES.flatMap(figure => {
       const name = FIGURE_WORDS[figure][language];
-      return isMinutes(figure)
+      return isDuration(figure)
         ? [say(WORDS.inMinutes, language, {name}), say(WORDS.inHours, language, {name})]
         : [name];
     }),
@@ -42,7 +40,7 @@ const summary: LayoutIn = language => ({
   rowsOf(judged) {
     const {rules, totals} = toTeamRow(judged);
     const figures = FIGURE_NAMES.flatMap(figure =>
-      isMinutes(figure) ? [totals[figure], decimalHours(totals[figure])] : [totals[figure]],
+      isDuration(figure) ? [totals[figure], decimalHours(totals[figure])] : [totals[figure]],
     );
     return [[rules.map(rule => rule.name).join(WORDS.comma[language]) || null, ...figures]];
   },

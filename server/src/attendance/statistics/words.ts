@@ -36,7 +36,7 @@ export const FIGURE_WORDS: Record<Figure, Text> = {
   lateMin: {en: 'Late', zh: '迟到时长'},
   earlyCount: {en: 'Times left early', zh: '早退次数'},
   earlyMin: {en: 'Left early', zh: '早退时长'},
-  absentDays: {en: 'Days absent', zh: '缺勤天数'},
+  absentDays: {en: 'Days absent', zh: '旷工天数'},
   missingCount: {en: 'Missing punches', zh: '缺卡次数'},
   outsideCount: {en: 'Days outside', zh: '范围外天数'},
   fieldDays: {en: 'Field days', zh: '外勤天数'},
@@ -52,7 +52,7 @@ export const FIGURE_WORDS: Record<Figure, Text> = {
 
 /** Of a day or of a punch. */
 export const STATUS_WORDS: Record<DayMark | 'normal' | 'held' | 'setAside', Text> = {
-  absent: {en: 'Absent', zh: '缺勤'},
+  absent: {en: 'Absent', zh: '旷工'},
   missingIn: {en: 'No clock-in', zh: '缺上班卡'},
   missingOut: {en: 'No clock-out', zh: '缺下班卡'},
   late: {en: 'Late', zh: '迟到'},
@@ -62,6 +62,7 @@ export const STATUS_WORDS: Record<DayMark | 'normal' | 'held' | 'setAside', Text
   trip: {en: 'Trip', zh: '出差'},
   field: {en: 'Field', zh: '外勤'},
   present: {en: 'Present', zh: '出勤'},
+  excused: {en: 'Excused', zh: '已豁免'},
   holiday: {en: 'Holiday', zh: '节假日'},
   normal: {en: 'Normal', zh: '正常'},
   held: {en: 'Not counted: month closed', zh: '未计入：已封账'},
@@ -71,15 +72,15 @@ export const STATUS_WORDS: Record<DayMark | 'normal' | 'held' | 'setAside', Text
 export const KIND_WORDS: Record<PunchKind, Text> = {
   in: {en: 'Clock in', zh: '上班打卡'},
   out: {en: 'Clock out', zh: '下班打卡'},
-  field: {en: 'Field check-in', zh: '外勤打卡'},
+  field: {en: 'Field check-in', zh: '外勤签到'},
 };
 
 export const FLAG_WORDS: Record<PunchFlag, Text> = {
-  offline: {en: 'Offline', zh: '离线打卡'},
-  clock: {en: 'Phone clock off', zh: '手机时间异常'},
-  accuracy: {en: 'Poor accuracy', zh: '定位不准'},
+  offline: {en: 'Made offline', zh: '离线打卡'},
+  clock: {en: 'Phone clock off', zh: '手机时间不准'},
+  accuracy: {en: 'Poor accuracy', zh: '定位精度低'},
   mocked: {en: 'Mocked position', zh: '模拟定位'},
   correction: {en: 'Correction', zh: '补卡'},
   added: {en: 'Added by an admin', zh: '管理员添加'},
-  afterClose: {en: 'After closing', zh: '封账后到达'},
+  afterClose: {en: 'After closing', zh: '封账后提交'},
 };
