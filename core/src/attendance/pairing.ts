@@ -3,7 +3,7 @@ import type {JudgedPunch} from './day';
 import type {Span} from './spans';
 
 /** Screens show a punch to the second, so that is how it is judged. */
-export const secondOf = ({punch}: JudgedPunch): number => punch.at - (punch.at % SECOND);
+export const secondOf = ({punch}: JudgedPunch): number => Math.floor(punch.at / SECOND) * SECOND;
 
 /**
  * Pairs a day's counted punches into stretches of work, and gives each its role.

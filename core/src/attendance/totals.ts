@@ -47,7 +47,7 @@ const eachFigure = <Value>(valueOf: (figure: Figure) => Value): Record<Figure, V
     Value
   >;
 
-export const totalsSchema = z.object(eachFigure(() => z.int()));
+export const totalsSchema = z.object(eachFigure(() => z.number()));
 export type Totals = z.infer<typeof totalsSchema>;
 
 export function totalsOf(days: readonly Day[]): Totals {

@@ -9,7 +9,8 @@ export const isTimeZone = (name: string): boolean =>
  * moves forward by the gap; a time that happens twice is the first.
  */
 export function instantAt(date: string, time: string, zone: string): number {
-  return moment.tz(`${date} ${time}`, 'YYYY-MM-DD HH:mm', true, zone).valueOf();
+  const asIfUtc = Date.parse(`${date}T${time}Z`);
+  return asIfUtc + (moment.tz.zone(zone)?.parse(asIfUtc) ?? 0) * MINUTE;
 }
 
 /** `YYYY-MM-DDTHH:mm:ss` as the clocks of `zone` show it. */

@@ -6,11 +6,13 @@ import {
   type Day,
   type Facts,
   type PunchFact,
+  type PunchKind,
   type Stay,
 } from '@workplace/core/attendance';
 import {addDays, type DateRange} from '@workplace/core/time';
-import type {Reader, Sql} from '../db/database';
+import type {Reader} from '../db/database';
 import {groupBy} from '../db/grouping';
+import {jsonRows} from '../db/json';
 import {prepared} from '../db/prepared';
 import type {Tables} from '../db/schema';
 import type {Policy} from './policy';
@@ -24,33 +26,38 @@ interface Scope extends DateRange {
 
 type Owned<Row> = Row & {userId: string};
 type Query<Table extends keyof Tables, Row> = (
-  sql: Sql,
+  reader: Reader,
   userIds: readonly string[],
   scope: Scope,
 ) => SelectQueryBuilder<Tables, Table, Owned<Row>>;
 
-const stays: Query<'memberships', Stay> = (sql, userIds, {companyId}) =>
+const stays: Query<'memberships', Stay> = ({sql}, userIds, {companyId}) =>
   sql
     .selectFrom('memberships')
     .select(['userId', 'joinedAt', 'leftAt'])
     .where('userId', 'in', userIds)
     .where('companyId', '=', companyId);
 
-const punches: Query<'punches', PunchFact> = (sql, userIds, {companyId, start, end}) =>
+const wholePunches: Query<'punches', PunchRow> = ({sql}, userIds, {companyId, start, end}) =>
   sql
     .selectFrom('punches')
-    .select(['userId', 'id', 'kind', 'at', 'lat', 'lng', 'closureId'])
+    .selectAll()
     .where('userId', 'in', userIds)
     .where('at', '>=', start)
     .where('at', '<', end)
     .where('companyId', '=', companyId);
 
-const wholePunches: Query<'punches', PunchRow> = (...args) =>
-  punches(...args)
-    .clearSelect()
-    .selectAll();
+type PackedPunch = [string, PunchKind, number, number | null, number | null, string | null];
 
-const absences: Query<'absences', Absence> = (sql, userIds, {companyId, start, end}) =>
+/** One JSON text a person: parsing it is twice as quick as having the driver build each row. */
+const packedPunches: Query<'punches', {json: string}> = (reader, userIds, scope) =>
+  wholePunches(reader, userIds, scope)
+    .clearSelect()
+    .select('userId')
+    .select(jsonRows(reader, ['id', 'kind', 'at', 'lat', 'lng', 'closureId']).as('json'))
+    .groupBy('userId');
+
+const absences: Query<'absences', Absence> = ({sql}, userIds, {companyId, start, end}) =>
   sql
     .selectFrom('absences')
     .selectAll()
@@ -59,7 +66,7 @@ const absences: Query<'absences', Absence> = (sql, userIds, {companyId, start, e
     .where('start', '<', end)
     .where('companyId', '=', companyId);
 
-const adjustments: Query<'adjustments', AdjustmentRow> = (sql, userIds, {companyId, from, to}) =>
+const adjustments: Query<'adjustments', AdjustmentRow> = ({sql}, userIds, {companyId, from, to}) =>
   sql
     .selectFrom('adjustments')
     .selectAll()
@@ -76,11 +83,13 @@ type Loader<Row> = (
 
 /** Runs a query for many people, or its prepared form for the one person of a punch. */
 function loader<Table extends keyof Tables, Row>(query: Query<Table, Row>): Loader<Row> {
-  const forOne = prepared((sql, args: Owned<Scope>) => query(sql, [args.userId], args));
+  const forOne = prepared((sql, args: Owned<Scope>, dialect) =>
+    query({sql, dialect}, [args.userId], args),
+  );
   return async (reader, userIds, scope) => {
     const [userId] = userIds;
     if (userIds.length > 1) {
-      const rows = (await query(reader.sql, userIds, scope).execute()) as Owned<Row>[];
+      const rows = (await query(reader, userIds, scope).execute()) as Owned<Row>[];
       return groupBy(rows, row => row.userId);
     }
     const rows = userId ? await forOne(reader, {...scope, userId}) : [];
@@ -91,6 +100,20 @@ function loader<Table extends keyof Tables, Row>(query: Query<Table, Row>): Load
 const loadStays = loader(stays);
 const loadAbsences = loader(absences);
 const loadAdjustments = loader(adjustments);
+const loadPacked = loader(packedPunches);
+
+const loadBarePunches: Loader<PunchFact> = async (...args) => {
+  const packedOf = await loadPacked(...args);
+  return userId =>
+    (JSON.parse(packedOf(userId)[0]?.json ?? '[]') as PackedPunch[]).map(row => ({
+      id: row[0],
+      kind: row[1],
+      at: row[2],
+      lat: row[3],
+      lng: row[4],
+      closureId: row[5],
+    }));
+};
 
 export interface StoredFacts<P extends PunchFact> extends Facts<P> {
   /** Undone ones too. */
@@ -128,7 +151,7 @@ const factsLoader =
   };
 
 /** What the judge needs for up to a few hundred people, in four queries. */
-export const loadFacts = factsLoader(loader(punches));
+export const loadFacts = factsLoader(loadBarePunches);
 
 /** The same with every column of each punch, for trails and exports. */
 export const loadFullFacts = factsLoader(loader(wholePunches));

@@ -68,7 +68,11 @@ export async function up({sql: {schema}}: Transaction): Promise<void> {
       .addColumn('photoUrl', 'text')
       .addColumn('closureId', 'text', optionalRef('closures'))
       .addColumn('enteredBy', 'text', optionalRef('users')),
-    schema.createIndex('punchesByPerson').on('punches').columns(['userId', 'at']),
+    // It holds all that the judge reads, so that a month is read without visiting the table.
+    schema
+      .createIndex('punchesByPerson')
+      .on('punches')
+      .columns(['userId', 'at', 'companyId', 'id', 'kind', 'lat', 'lng', 'closureId']),
     schema
       .createIndex('punchesFlagged')
       .on('punches')
