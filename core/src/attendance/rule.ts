@@ -73,7 +73,7 @@ function allOrNone<Fields>(fields: Fields, names: (keyof Fields & string)[]): Fa
   return faults.length === names.length ? [] : faults;
 }
 
-function hoursFaults(hours: Hours): Fault[] {
+export function hoursFaults(hours: Hours): Fault[] {
   const {startTime, endTime, breakStart, breakEnd} = hours;
   if (startTime === endTime) {
     return [[FAULTS.equalTimes, 'endTime']];
