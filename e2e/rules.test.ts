@@ -19,7 +19,7 @@ test('a newcomer sets a first rule from a preset, with a site at their own posit
   await phone.see('Set your first rule');
   await look(phone, 'rules-first');
   await phone.tap(/^Office/);
-  await phone.see('8 h of work, after an unpaid break 12:00–13:00.');
+  await phone.see('8 h of work, not counting the break 12:00–13:00.');
   await look(phone, 'rule-form');
 
   await phone.tap('Use my position');
@@ -30,6 +30,7 @@ test('a newcomer sets a first rule from a preset, with a site at their own posit
 
   // The break is folded away, and no longer fits.
   await phone.fill('End', '12:30');
+  await phone.see('The break 12:00–13:00 does not fit these hours.');
   await phone.tap('Save rule');
   await phone.see('The break must lie within the shift');
   await look(phone, 'rule-fault');
@@ -94,7 +95,21 @@ test('a rule change shows what it would have done, and to whom, before it is sav
   await phone.text('Version 1, from').scrollIntoViewIfNeeded();
   await look(phone, 'rule-history');
   expect((await ann.day('2026-06-03')).exceptions).not.toContain('late');
+
+  await phone.tap('Change the version from Wed 1 Jul');
+  await phone.fill('Grace', 0);
+  await phone.tap('Discard changes');
+  await phone.tap('Discard changes');
+  await expect.poll(() => phone.field('Grace').inputValue()).toBe('10');
+  await phone.tap('Everyday punches');
+  await phone.tap('Preview and save');
+  await phone.see('This replaces the version that starts on Wed 1 Jul.');
+  await phone.see('Late days 3 → 0');
+  await phone.shot('rule-preview-everyday');
+  await phone.tap('Save rule');
+  await phone.see('Replaced');
   expect((await ann.punch('in', '2026-06-04 09:07')).status).toBe('late');
+  expect((await ann.punch('in', '2026-07-01 11:00')).status).toBe('normal');
 });
 
 test('a night shift is set for named members, with sites typed in and tapped on the map', async () => {
@@ -111,14 +126,14 @@ test('a night shift is set for named members, with sites typed in and tapped on 
   await desk.pick('Members', /Bo Chen/);
   await desk.tap('Done');
 
-  await desk.tap('Add another place');
+  await desk.tap('Somewhere else');
   await desk.fill('Coordinates', 'the depot');
   await desk.tap('Done');
   await desk.see('Use your position, or enter latitude and longitude');
   await desk.fill('Coordinates', `${SITE.lat}, ${SITE.lng}`);
   await desk.fill('Site name', 'Depot');
   await desk.tap('Done');
-  await desk.tap('Add another place');
+  await desk.tap('Somewhere else');
   await desk.inFront(desk.page.getByRole('img', {name: 'Map'})).click({position: {x: 480, y: 100}});
   await desk.tap('Done');
   await desk.see('Site 2');

@@ -25,6 +25,9 @@ export const rules = {
     paidLessBreak: '工时 {{length}}，已扣除休息 {{pause}}。',
     endsNextDay: '跨夜班次：次日 {{endTime}} 下班，计入上班当天。{{total}}',
     withBreak: '{{span}}（休息 {{pause}}）',
+    noLength: '班次时长为零。',
+    breakOutside: '休息时间 {{pause}} 不在班次之内，请在“更多设置”中修改。',
+    siteCount_other: '{{count}} 个地点',
     anywhere: '不限地点',
     cap: '每月最多 {{count}} 次',
     labelled: '{{label}}：{{value}}',
@@ -98,6 +101,7 @@ export const rules = {
     effectiveHint: '此前的考勤结果保持不变。',
     backdated: '{{date}} 起的考勤将按此规则重新判定。',
     replaces: '这将替换 {{date}} 起的版本。',
+    stillStarts: '在此之前，版本 {{number}} 仍将于 {{date}} 生效。',
     takenOver:
       '版本 {{number}} 将于 {{date}} 起按其自身设置生效。如需沿用本次设置，请一并修改该版本。',
     more: '更多设置',

@@ -45,14 +45,6 @@ function Overview({rule, rules, query}: RuleProps): ReactNode {
           })}
         />
       )}
-      <Card
-        title={aspects.mode ?? undefined}
-        aside={rule.isDefault && <Chip tone="info" label={t('rules.default')} />}>
-        {ASPECTS.filter(aspect => aspect !== 'name' && aspect !== 'mode').map(aspect => (
-          <Detail key={aspect} label={t(`rules.aspects.${aspect}`)} value={aspects[aspect]} />
-        ))}
-        {sites.length > 0 && <PlaceMap sites={sites} />}
-      </Card>
       <Card flush>
         <Row
           icon="calendar-star"
@@ -68,6 +60,14 @@ function Overview({rule, rules, query}: RuleProps): ReactNode {
           trailing={<Icon name="chevron-right" size={24} />}
           onPress={() => screens.navigate('RuleCalendar', {ruleId: rule.id})}
         />
+      </Card>
+      <Card
+        title={aspects.mode ?? undefined}
+        aside={rule.isDefault && <Chip tone="info" label={t('rules.default')} />}>
+        {ASPECTS.filter(aspect => aspect !== 'name' && aspect !== 'mode').map(aspect => (
+          <Detail key={aspect} label={t(`rules.aspects.${aspect}`)} value={aspects[aspect]} />
+        ))}
+        {sites.length > 0 && <PlaceMap sites={sites} />}
       </Card>
       <Followers rule={rule} />
       <History rule={rule} />

@@ -1,5 +1,6 @@
 // A rule in words, alike in the list, the detail, the history and the preview.
 import {
+  hoursFaults,
   inForce,
   minutesInto,
   sitesOf,
@@ -33,8 +34,12 @@ export const breakWords = ({breakStart, breakEnd}: Partial<Hours>): string | nul
 /** What the hours come to, with a night shift spelt out. */
 export function shiftSentence(hours: Hours): string {
   const {startTime, endTime, breakStart, breakEnd} = hours;
+  if (hoursFaults(hours).length > 0) {
+    const fault = startTime === endTime ? 'rules.words.noLength' : 'rules.words.breakOutside';
+    return t(fault, {pause: breakWords(hours)});
+  }
   const pause = breakStart && breakEnd ? minutesInto(breakStart, breakEnd) : 0;
-  const length = formatDuration(Math.max(0, minutesInto(startTime, endTime) - pause));
+  const length = formatDuration(minutesInto(startTime, endTime) - pause);
   const total = pause
     ? t('rules.words.paidLessBreak', {length, pause: breakWords(hours)})
     : t('rules.words.paid', {length});
@@ -103,7 +108,9 @@ export function aspectsOf(rule: RuleFields): Partial<Record<Aspect, string | nul
 
 export function summaryOf(rule: RuleFields): string {
   const {hours, workdays, mode, sites} = aspectsOf(rule);
-  return [hours ?? mode, workdays, sites].filter(Boolean).join(' · ');
+  const count = sitesOf(rule).length;
+  const where = count > 0 ? t('rules.words.siteCount', {count}) : sites;
+  return [hours ?? mode, workdays, where].filter(Boolean).join(' · ');
 }
 
 const placesOf = (rule: RuleFields): string =>
@@ -115,14 +122,16 @@ const placesOf = (rule: RuleFields): string =>
 export function changesBetween(before: RuleFields, after: RuleFields): string[] {
   const [was, is] = [aspectsOf(before), aspectsOf(after)];
   const none = t('common.none');
-  const lines = ASPECTS.filter(aspect => (was[aspect] || none) !== (is[aspect] || none)).map(
-    aspect =>
+  // A rule that turns everyday loses its hours, which the change of kind already says.
+  const lines = ASPECTS.filter(aspect => aspect in is)
+    .filter(aspect => (was[aspect] || none) !== (is[aspect] || none))
+    .map(aspect =>
       t('rules.words.change', {
         label: t(`rules.aspects.${aspect}`),
         before: was[aspect] || none,
         after: is[aspect] || none,
       }),
-  );
+    );
   const moved = was.sites === is.sites && placesOf(before) !== placesOf(after);
   return moved ? [...lines, t('rules.words.siteMoved')] : lines;
 }

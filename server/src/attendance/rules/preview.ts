@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {setImmediate as otherRequests} from 'node:timers/promises';
 import {
   FIGURES,
   figuresThatDiffer,
@@ -24,9 +23,8 @@ import type {Reader} from '../../db/database';
 import {groupBy} from '../../db/grouping';
 import {loadFacts} from '../facts';
 import {policyOf, type Policy} from '../policy';
+import {withFacts} from '../statistics/batches';
 import {planChange} from './plan';
-
-const PEOPLE_PER_BATCH = 200;
 
 /** Earlier than any date and any closing, so that what carries it holds throughout. */
 const ALWAYS = {effectiveFrom: '1970-01-01', revision: 0};
@@ -92,20 +90,14 @@ export async function previewChange(
 
   const people: (Comparison & {userId: string})[] = [];
   let anyPunches = false;
-  for (let start = 0; start < concerned.length; start += PEOPLE_PER_BATCH) {
-    const batch = concerned.slice(start, start + PEOPLE_PER_BATCH);
-    const factsOf = await loadFacts(reader, policy, batch, range);
-    await otherRequests();
-    for (const userId of batch) {
-      const facts = factsOf(userId);
-      const [move] = movesOf(userId);
-      const assignments = move ? [{ruleId: move.ruleId, ...ALWAYS}] : facts.assignments;
-      const days = judge(policy.rulebook, facts, range, now);
-      const after = figuresOf(judge(changed, {...facts, assignments}, range, now));
-      anyPunches ||= days.some(day => day.attended);
-      people.push({userId, before: figuresOf(days), after});
-    }
-    await otherRequests();
+  const survey = {reader, policy, range, people: concerned.map(id => ({id})), load: loadFacts};
+  for await (const {person, facts} of withFacts(survey)) {
+    const [move] = movesOf(person.id);
+    const assignments = move ? [{ruleId: move.ruleId, ...ALWAYS}] : facts.assignments;
+    const days = judge(policy.rulebook, facts, range, now);
+    const after = figuresOf(judge(changed, {...facts, assignments}, range, now));
+    anyPunches ||= days.some(day => day.attended);
+    people.push({userId: person.id, before: figuresOf(days), after});
   }
 
   const affected = people.filter(one => figuresThatDiffer(one).length > 0);

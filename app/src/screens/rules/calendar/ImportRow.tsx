@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {DATE_KINDS, type ImportEntry} from '@workplace/core/attendance';
 import {Pill} from 'components/fields/ChoiceField';
@@ -6,6 +7,7 @@ import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {formatList, formatMonth} from 'lib/format';
+import {space} from 'theme';
 import {rangeWords} from '../words';
 
 interface Props {
@@ -22,7 +24,7 @@ export function ImportRow({entry, onChange}: Props): ReactNode {
       {entry.doubt && <Text ink="muted">{t(`rules.import.doubts.${entry.doubt}`)}</Text>}
       {months ? <Text ink="muted">{t('rules.import.closed', {months})}</Text> : null}
       {entry.dates.length > 0 && (
-        <Stack row wrap role="radiogroup" aria-label={title}>
+        <Stack row wrap role="radiogroup" aria-label={title} style={styles.kinds}>
           {[...DATE_KINDS, null].map(kind => (
             <Pill
               key={kind}
@@ -36,3 +38,7 @@ export function ImportRow({entry, onChange}: Props): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  kinds: {marginTop: space(1.5)},
+});

@@ -65,6 +65,8 @@ export function Editor({rules, ...props}: Props): ReactNode {
     ...memberChanges(namesOf(without(chosen, known)), namesOf(without(known, chosen))),
   ];
 
+  const scope = <ScopeCard form={form} input={input} rules={rules} {...subject} />;
+
   return (
     <Screen
       title={t(rule ? 'rules.change' : 'rules.editor.new')}
@@ -78,9 +80,10 @@ export function Editor({rules, ...props}: Props): ReactNode {
           onPress={review.run}
         />
       }>
+      {!isDefault && scope}
       <HoursCard form={form} />
       <SitesCard form={form} />
-      <ScopeCard form={form} input={input} rules={rules} {...subject} />
+      {isDefault && scope}
       <AdvancedCard form={form} input={input} />
       {preview && (
         <ConfirmSheet

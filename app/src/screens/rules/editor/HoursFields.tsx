@@ -1,7 +1,13 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {GRACE_MIN, middleBreak, RULE_MODES, type Hours} from '@workplace/core/attendance';
+import {
+  GRACE_MIN,
+  hoursFaults,
+  middleBreak,
+  RULE_MODES,
+  type Hours,
+} from '@workplace/core/attendance';
 import {Card} from 'components/Card';
 import {ChoiceField, MultiChoiceField} from 'components/fields/ChoiceField';
 import type {FieldProps} from 'components/fields/field';
@@ -61,10 +67,11 @@ function useHours({form, index}: Props): {
 
 export function ShiftFields(props: Props): ReactNode {
   const {hours, time} = useHours(props);
+  const plain = hours.endTime < hours.startTime ? 'info' : 'muted';
   return (
     <Stack gap={1}>
       <TimePair from={time('startTime')} to={time('endTime')} />
-      <Text size="small" ink={hours.endTime < hours.startTime ? 'info' : 'muted'}>
+      <Text size="small" ink={hoursFaults(hours).length > 0 ? 'bad' : plain}>
         {shiftSentence(hours)}
       </Text>
     </Stack>

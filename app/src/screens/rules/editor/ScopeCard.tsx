@@ -24,6 +24,7 @@ export function TimingNotices({rule, input}: TimingProps): ReactNode {
   const today = todayFor(input);
   const date = formatDay(effectiveFrom);
   const later = rule && versionAfter(rule.versions, effectiveFrom);
+  const earlier = rule && versionAfter(rule.versions, today);
   return (
     <>
       {(effectiveFrom < today || (rule && effectiveFrom === today)) && (
@@ -31,6 +32,14 @@ export function TimingNotices({rule, input}: TimingProps): ReactNode {
       )}
       {rule?.versions.some(version => version.effectiveFrom === effectiveFrom) && (
         <Notice text={t('rules.editor.replaces', {date})} />
+      )}
+      {earlier && earlier.effectiveFrom < effectiveFrom && (
+        <Notice
+          text={t('rules.editor.stillStarts', {
+            number: earlier.number,
+            date: formatDay(earlier.effectiveFrom),
+          })}
+        />
       )}
       {later && (
         <Notice

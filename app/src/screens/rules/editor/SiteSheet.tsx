@@ -123,7 +123,7 @@ export function SiteSheet({site, fix: firstFix, near, onDone, onClose}: Props): 
         label={t('rules.sites.radius')}
         hint={t('rules.sites.radiusHint')}
         {...RADIUS_M}
-        step={10}
+        step={25}
         format={radiusWords}
         {...form.field('fenceRadiusM')}
       />
