@@ -15,6 +15,7 @@ import {AssignSheet} from './components/AssignSheet';
 import {CustomerRow} from './components/CustomerRow';
 import {ListControls} from './components/ListControls';
 import {useMemberName} from './components/useMemberName';
+import {useToolActions} from './tools/useToolActions';
 
 export function CustomerList(): ReactNode {
   const {t} = useTranslation();
@@ -29,6 +30,7 @@ export function CustomerList(): ReactNode {
   const {list, filter} = view;
   const q = view.q.trim();
   const {items, query} = useCustomerList({list, q, filter});
+  const tools = useToolActions(list === 'company' ? 'company' : 'personal');
   const lists = CUSTOMER_LISTS.filter(one => one !== 'company' || me.company);
 
   function openList(next: List): void {
@@ -48,6 +50,7 @@ export function CustomerList(): ReactNode {
   return (
     <ListScreen
       title={t('customers.title')}
+      actions={tools.actions}
       query={query}
       top={
         <>
@@ -113,6 +116,7 @@ export function CustomerList(): ReactNode {
           }
         />
       )}>
+      {tools.sheet}
       {assigning && chosen && (
         <AssignSheet
           ids={chosen}

@@ -4,6 +4,7 @@ import {Awaiting} from 'components/Awaiting';
 import {Screen} from 'layouts/Screen';
 import {useScreens} from 'lib/navigation';
 import {PunchStatusCard} from 'screens/attendance/components/PunchStatusCard';
+import {FollowUpCards} from 'screens/customers/components/FollowUpCards';
 import {useUnreadAnnouncements} from 'services/announcements';
 import {useAgenda} from 'services/home';
 import {useMe} from 'store';
@@ -29,6 +30,7 @@ export function Home(): ReactNode {
       <QueueNotice />
       {role === 'admin' && <SetupCard />}
       {role && <PunchStatusCard />}
+      <FollowUpCards />
       {KINDS.map(kind => (
         <ShortList
           key={kind}

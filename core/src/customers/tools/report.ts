@@ -71,6 +71,9 @@ export const customerReportApi = routes({
   },
 });
 
+export const followUpCount = ({followUps}: Figures): number =>
+  METHODS.reduce((total, method) => total + followUps[method], 0);
+
 export const isOnTime = (at: number, dueAt: number, zone: string): boolean =>
   at <= dueAt || dateAt(at, zone) === dateAt(dueAt, zone);
 

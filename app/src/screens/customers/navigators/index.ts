@@ -4,6 +4,7 @@ import {FollowUpNotices} from '../components/FollowUpNotices';
 import {CustomerDetail} from '../CustomerDetail';
 import {CustomerForm, type CustomerFormParams} from '../CustomerForm';
 import {CustomerList} from '../CustomerList';
+import {toolScreens} from '../tools/screens';
 
 declare module 'lib/navigation' {
   interface ScreenParams {
@@ -25,6 +26,7 @@ export const customers: AppArea = {
         Customers: {component: CustomerList, path: 'customers'},
         CustomerForm: {component: CustomerForm, path: 'customers/form'},
         Customer: {component: CustomerDetail, path: 'customers/:id'},
+        ...toolScreens,
       },
     },
   ],

@@ -1,5 +1,6 @@
 import type {AppArea} from 'layouts/area';
 import {useDueCount} from 'services/home';
+import {ReportNotices} from '../components/ReportNotices';
 import {Home} from '../Home';
 import {Todo} from '../Todo';
 
@@ -30,4 +31,5 @@ export const home: AppArea = {
       screens: {Todo: {component: Todo, path: 'todo'}},
     },
   ],
+  Background: ReportNotices,
 };
