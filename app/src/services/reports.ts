@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {languageOf, type ReplyOf} from '@workplace/core';
 import {judge} from '@workplace/core/attendance';
 import {
-  REPORT_DUE,
+  reportDueWords,
   reminderRange,
   reportsApi,
   reportsDue,
@@ -57,14 +57,10 @@ export function ReportReminders(): null {
     const {rulebook, facts} = book;
     const days = judge(rulebook, facts, reminderRange(rulebook, facts, now), now);
     const written = sent.filter(({type}) => type === 'daily').map(report => report.periodStart);
-    return reportsDue(days, written).map(({date, at, link}) => ({
-      id: `report:${date}`,
-      kind: 'report',
-      at,
-      title: REPORT_DUE.title[language],
-      body: REPORT_DUE.detail[language],
-      link,
-    }));
+    return reportsDue(days, written).map(({date, at, link}) => {
+      const {title, detail} = reportDueWords(date, language);
+      return {id: `report:${date}`, kind: 'report', at, title, body: detail, link};
+    });
   }, [book, sent, now, language]);
   usePlannedNotices('report', notices);
   return null;

@@ -1,16 +1,21 @@
-import type {Text} from '../api/text';
+import moment from 'moment';
+import type {Language, Text} from '../api/text';
 import {rangeAround, type Day, type Facts, type Rulebook} from '../attendance';
 import {addDays, type DateRange} from '../time/dates';
 
 const DAYS_AHEAD = 7;
 
-export const REPORT_DUE: Record<'title' | 'detail', Text> = {
-  title: {en: 'Write your daily report', zh: '填写日报'},
-  detail: {
-    en: 'What you did, what comes next, and any issues',
-    zh: '已完成的工作、下一步计划和遇到的问题',
-  },
-};
+const TITLE: Text = {en: 'Write your daily report', zh: '填写日报'};
+const DETAIL_FORMAT: Text = {en: '[For] D MMMM', zh: 'M月D日的日报'};
+
+/** A reminder names its date, since today's and tomorrow's can stand in one list. */
+export const reportDueWords = (
+  date: string,
+  language: Language,
+): {title: string; detail: string} => ({
+  title: TITLE[language],
+  detail: moment.utc(date).format(DETAIL_FORMAT[language]),
+});
 
 /** The dates to judge for `reportsDue`: those that may not be over at `now`, and the week ahead. */
 export function reminderRange(

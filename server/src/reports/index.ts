@@ -1,6 +1,6 @@
 import type {Page} from '@workplace/core';
 import {
-  REPORT_DUE,
+  reportDueWords,
   reminderRange,
   reportsApi,
   reportsDue,
@@ -88,8 +88,7 @@ export const reports: Area = {
         kind: 'reportDue',
         refId: date,
         fireAt: toIso(at),
-        title: REPORT_DUE.title[language],
-        detail: REPORT_DUE.detail[language],
+        ...reportDueWords(date, language),
         link,
       }));
   },

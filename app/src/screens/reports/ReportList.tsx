@@ -19,6 +19,7 @@ export function ReportList(): ReactNode {
   const today = useReportDate();
   const [box, setBox] = useState<ReportBox>('sent');
   const [exporting, setExporting] = useState(false);
+  const received = box === 'received';
   return (
     <ListScreen
       {...useReports(box)}
@@ -46,11 +47,11 @@ export function ReportList(): ReactNode {
       }}
       renderItem={report => (
         <Row
-          leading={<Avatar {...report.author} />}
-          title={report.author.name}
+          leading={received && <Avatar {...report.author} />}
+          title={received ? report.author.name : t(`reports.names.${report.type}`)}
           detail={report.done.replace(/\s+/g, ' ')}
           date={formatPeriod(report)}
-          trailing={<Chip tone="info" label={t(`reports.types.${report.type}`)} />}
+          trailing={received && <Chip tone="info" label={t(`reports.types.${report.type}`)} />}
           onPress={() => screens.navigate('Report', {id: report.id})}
         />
       )}>
