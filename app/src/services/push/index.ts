@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {topicOf, type ServerEvent} from '@workplace/core/events';
+import {SECOND} from '@workplace/core/time';
 import {showFailure, showToast} from 'lib/toast';
 import {currentLanguage, t} from 'locales';
 import {queryClient, refreshTopics} from 'services/api/cache';
@@ -27,19 +28,28 @@ export interface PushGateway {
 const handlers = new Set<(event: ServerEvent) => void>();
 const plans = new Map<string, readonly LocalNotice[]>();
 let open: ((link: string) => void) | undefined;
-let scheduled: string | undefined;
+let scheduled: readonly LocalNotice[] | undefined;
 let scheduling: Promise<void> = Promise.resolve();
+
+/** How long the system is given to show a notice whose time has come. */
+const SHOWING_MS = 5 * SECOND;
+
+const isShowing = ({at}: LocalNotice): boolean => at <= Date.now() && Date.now() < at + SHOWING_MS;
 
 function reconcile(): void {
   const apply = async (): Promise<void> => {
+    // Plans are renewed on the hour, just when shifts end. Doing so at once would cancel that notice.
+    if (scheduled?.some(isShowing)) {
+      await new Promise<void>(resolve => setTimeout(resolve, SHOWING_MS));
+    }
     const notices = noticesToSchedule(
       [...plans.values()].flat(),
       store.getState().settings.muted,
       Date.now(),
     );
-    if (JSON.stringify(notices) !== scheduled) {
+    if (JSON.stringify(notices) !== JSON.stringify(scheduled)) {
       await scheduleExactly(notices);
-      scheduled = JSON.stringify(notices);
+      scheduled = notices;
     }
   };
   scheduling = scheduling.then(apply).catch(showFailure);
