@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {FlashList} from '@shopify/flash-list';
 import {Awaiting, type Fetching} from 'components/Awaiting';
 import {EmptyState, type EmptyStateProps} from 'components/EmptyState';
+import {ListCell} from 'components/ListCell';
 import {COLUMN} from 'theme';
 import {ADD_CLEARANCE, Frame, type FrameProps} from './Frame';
 import {usePullToRefresh} from './usePullToRefresh';
@@ -46,6 +47,7 @@ export function ListScreen<Item>({
         <FlashList
           data={items}
           keyExtractor={keyOf}
+          CellRendererComponent={ListCell}
           renderItem={({item}) => renderItem(item)}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"

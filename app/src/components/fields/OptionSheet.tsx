@@ -5,6 +5,7 @@ import {colors} from 'theme';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
 import {Icon} from '../Icon';
+import {ListCell} from '../ListCell';
 import {Row} from '../Row';
 import {Sheet} from '../Sheet';
 import type {Option} from './field';
@@ -53,6 +54,7 @@ export function OptionSheet<Value>({
         data={matches}
         extraData={chosen}
         keyExtractor={option => String(option.value)}
+        CellRendererComponent={ListCell}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{disabled: true}}
         ListEmptyComponent={<EmptyState icon="magnify" title={t('common.noMatches')} />}
