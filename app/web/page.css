@@ -15,3 +15,8 @@ body,
 #root {
   display: flex;
 }
+
+/* Grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
