@@ -54,7 +54,9 @@ test('the type is read from the bytes, and size is limited', async () => {
 test('a repeated upload is stored once, and files that nothing holds are deleted', async () => {
   const server = await testServer();
   const ann = await server.person('Ann');
-  const stored = () => readdir(path.join(server.dataDir, 'media'));
+  const files = () => readdir(path.join(server.dataDir, 'media'));
+  const samples = await files();
+  const stored = async () => (await files()).filter(name => !samples.includes(name));
   const upload = {query: {id: randomUUID()}, ...file(PNG)};
   const {url} = await ann.call(mediaApi.upload, upload);
   await ann.call(accountsApi.updateMe, {body: {avatarUrl: url}});

@@ -1,1 +1,14 @@
-export interface TalkTables {}
+export interface ClipRow {
+  id: string;
+  companyId: string;
+  fromId: string;
+  toId: string;
+  audioUrl: string;
+  durationSec: number;
+  sentAt: number;
+  heardAt: number | null;
+}
+
+export interface TalkTables {
+  clips: ClipRow;
+}
