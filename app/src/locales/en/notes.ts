@@ -1,1 +1,35 @@
-export const notes = {};
+export const notes = {
+  title: 'Notes',
+  note: 'Note',
+  new: 'New note',
+  add: 'Add a note',
+  empty: 'No notes yet',
+  emptyHint: 'Tap + to keep text, photos and voice together. Only you can see them.',
+  untitled: 'Note without text',
+  unsaved: 'Draft',
+  photos_one: '1 photo',
+  photos_other: '{{count}} photos',
+  recordings_one: '1 recording',
+  recordings_other: '{{count}} recordings',
+  blocks: {text: '{{place}}. Text', image: '{{place}}. Photo', audio: '{{place}}. Voice'},
+  placeholder: 'Write here',
+  addText: 'Add text',
+  moveUp: 'Move up: {{name}}',
+  moveDown: 'Move down: {{name}}',
+  remove: 'Remove: {{name}}',
+  removeTitle: 'Remove this from the note?',
+  delete: {
+    action: 'Delete note',
+    title: 'Delete this note?',
+    hint: 'Its text, photos and recordings are deleted for good.',
+  },
+  discard: {
+    action: 'Discard changes',
+    title: 'Discard your changes?',
+    hint: 'What you have not saved will be lost.',
+  },
+  clash:
+    'This note was changed on another device. Combine both versions, check the result, then save.',
+  combine: 'Combine both versions',
+  gone: 'This note was deleted on another device. Saving makes a new one.',
+};

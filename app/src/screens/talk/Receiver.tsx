@@ -1,0 +1,66 @@
+import {useEffect, useState, useSyncExternalStore} from 'react';
+import {focusManager} from '@tanstack/react-query';
+import {useMenu} from 'layouts/area';
+import {showToast} from 'lib/toast';
+import {t} from 'locales';
+import {play, stop, whenNotRecording, whenSilent} from 'services/audio/channel';
+import {pushGateway} from 'services/push';
+import {markHeard, useUnheardClips} from 'services/talk';
+import {store} from 'store';
+
+const watchFocus = (notify: () => void): (() => void) => focusManager.subscribe(notify);
+const isOpen = (): boolean => focusManager.isFocused();
+const isMuted = (): boolean => store.getState().settings.muted.includes('talk');
+
+/** Plays clips as they arrive, one after another, until the returned function is called. */
+function playArrivals(announced: Set<string>): () => void {
+  let line = Promise.resolve();
+  let listening = true;
+  let current = '';
+
+  async function playInTurn(id: string, audioUrl: string): Promise<void> {
+    await whenNotRecording();
+    if (listening && isOpen() && !isMuted()) {
+      current = audioUrl;
+      await play(audioUrl, () => markHeard(id));
+      await whenSilent(audioUrl);
+    }
+  }
+
+  const unsubscribe = pushGateway.onMessage(event => {
+    if (event.type === 'talk.clip' && isOpen()) {
+      // The gateway has shown its banner. A clip that cannot play now stays new in the inbox.
+      announced.add(event.id);
+      line = line.then(() => playInTurn(event.id, event.audioUrl)).catch(() => {});
+    }
+  });
+  return () => {
+    listening = false;
+    unsubscribe();
+    stop(current);
+  };
+}
+
+/** Plays clips live in the open app, and announces those that came while it was away. */
+export function Receiver(): null {
+  const {openLink} = useMenu();
+  const {data: unheard} = useUnheardClips();
+  const open = useSyncExternalStore(watchFocus, isOpen);
+  const [announced] = useState(() => new Set<string>());
+
+  useEffect(() => playArrivals(announced), [announced]);
+
+  useEffect(() => {
+    if (open && unheard?.some(clip => !announced.has(clip.id))) {
+      unheard.forEach(clip => announced.add(clip.id));
+      if (!isMuted()) {
+        showToast(t('talk.waiting', {count: unheard.length}), {
+          label: t('common.open'),
+          onPress: () => openLink('talk'),
+        });
+      }
+    }
+  }, [announced, open, openLink, unheard]);
+
+  return null;
+}
