@@ -1,6 +1,5 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {notesApi, sameBlocks, type Block, type Note, type NoteSummary} from '@workplace/core/notes';
-import {withUploads} from './api/media';
 import {setReply, usePages, useReply, write, type Pages} from './api/queries';
 
 /** The name of a note's draft, or of the one new note's. */
@@ -17,8 +16,7 @@ export async function updateNote(id: string, blocks: Block[], version: number): 
   setReply('note', notesApi.read, {params: {id}}, note);
 }
 
-export async function createNote(id: string, typed: Block[]): Promise<void> {
-  const blocks = await withUploads(typed);
+export async function createNote(id: string, blocks: Block[]): Promise<void> {
   const note = await write('note', notesApi.create, {body: {id, blocks}});
   // An earlier try arrived though its reply did not, and the user has typed on since.
   if (!sameBlocks(note.blocks, blocks)) {

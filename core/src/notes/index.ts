@@ -41,7 +41,11 @@ const blocks = z
 export const valuesOf = (all: readonly Block[], kind: Block['kind']): string[] =>
   all.filter(block => block.kind === kind).map(block => block.value);
 
-const signatureOf = ({kind, value}: Block): string => `${kind}:${value.trim()}`;
+/** A file has the same id before and after its upload. */
+const FILE_ID = /[0-9a-f-]{36}/;
+
+const signatureOf = ({kind, value}: Block): string =>
+  `${kind}:${kind === 'text' ? value.trim() : (FILE_ID.exec(value)?.[0] ?? value)}`;
 
 export const sameBlocks = (a: readonly Block[], b: readonly Block[]): boolean =>
   JSON.stringify(a.map(signatureOf)) === JSON.stringify(b.map(signatureOf));

@@ -63,7 +63,8 @@ function Editor({note, isGone}: Props): ReactNode {
     screens.goBack();
   }
 
-  const clashes = isBehind && isEdited && !isGone;
+  // A save's own new version can be heard of before its reply.
+  const clashes = isBehind && isEdited && !isGone && !form.busy;
   return (
     <Screen
       title={t(note ? 'notes.note' : 'notes.new')}
@@ -88,7 +89,9 @@ function Editor({note, isGone}: Props): ReactNode {
           </>
         ) : (
           <>
-            {isGone && !asking && <Notice tone="warn" text={t('notes.gone')} />}
+            {isGone && !asking && screens.isFocused() && (
+              <Notice tone="warn" text={t('notes.gone')} />
+            )}
             <Button label={t('common.save')} busy={form.busy} onPress={form.submit} />
           </>
         )
