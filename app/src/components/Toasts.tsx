@@ -1,8 +1,8 @@
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig, type ToastConfigParams} from 'react-native-toast-message';
-import type {ToastAction} from 'lib/toast';
+import {handToastOn, type ToastAction} from 'lib/toast';
 import {colors, radius, space} from 'theme';
 import {Tap} from './Tap';
 import {Text} from './Text';
@@ -36,6 +36,7 @@ const config: ToastConfig = {message: params => <Message {...params} />};
 
 /** Where `showToast` appears: under the header, clear of the footer button and the keyboard. */
 export function Toasts(): ReactNode {
+  useEffect(() => handToastOn, []);
   return <Toast config={config} topOffset={useSafeAreaInsets().top + space(15)} />;
 }
 
