@@ -28,7 +28,8 @@ function requireOverdue(task: TaskRow, now: number): void {
   }
 }
 
-function dateAskedFor({newDue}: TaskRow): number {
+/** Returns the date asked for. */
+function requireExtension({newDue}: TaskRow): number {
   if (newDue === null) {
     throw taskRefusals.noExtension();
   }
@@ -58,13 +59,16 @@ export const requestExtension = (newDue: number, extensionReason: string): Step 
 
 export const approveExtension: Step = {
   by: 'assignerId',
-  apply: task => ({set: {...NO_EXTENSION, dueAt: dateAskedFor(task)}, news: 'extensionApproved'}),
+  apply: task => ({
+    set: {...NO_EXTENSION, dueAt: requireExtension(task)},
+    news: 'extensionApproved',
+  }),
 };
 
 export const rejectExtension: Step = {
   by: 'assignerId',
   apply(task) {
-    dateAskedFor(task);
+    requireExtension(task);
     return {set: NO_EXTENSION, news: 'extensionRejected'};
   },
 };

@@ -3,7 +3,6 @@ export const approvals = {
   request: 'Request',
   add: 'New request',
   submit: 'Submit request',
-  sent: 'Sent to {{name}}',
   lists: {mine: 'Mine', toApprove: 'To approve', done: 'Done', company: 'Company'},
   empty: {
     mine: {
@@ -73,7 +72,7 @@ export const approvals = {
   seniorOnly: 'Your direct superior or an admin.',
   nobody: 'Nobody can approve this yet. Invite a colleague, or ask for a superior to be set.',
   nobodyAdmin: 'Nobody else can approve this. As an admin, you can add the punch on its day.',
-  submitted: 'Submitted {{when}}',
+  submitted: 'Submitted: {{when}}',
   approverIs: 'Approver: {{name}}',
   needsApprover: 'Needs a new approver',
   approverLeft: '{{name}} has left the company. Choose another approver.',

@@ -3,7 +3,6 @@ export const tasks = {
   task: 'Task',
   add: 'New task',
   assign: 'Assign task',
-  assigned: 'Assigned to {{name}}',
   tabs: {open: 'Open', overdue: 'Overdue', extensionRequested: 'Extensions', done: 'Done'},
   states: {
     open: 'Open',
@@ -33,7 +32,7 @@ export const tasks = {
   from: 'From {{name}}',
   for: 'For {{name}}',
   own: 'Your own',
-  due: 'Due {{when}}',
+  due: 'Due: {{when}}',
   updateProgress: 'Update progress',
   markDone: 'Mark as done',
   reassign: 'Reassign',
@@ -44,7 +43,7 @@ export const tasks = {
     waiting: 'Waiting for {{name}} to answer.',
     passed: 'That date has passed too. Reject the request, then restart the task.',
   },
-  restartHint: 'Restart makes it due {{when}}: as much time as it was first given.',
+  restartHint: 'Restart grants as much time as the task first had. New due: {{when}}.',
   rulings: {
     approveExtension: 'Approve extension',
     rejectExtension: 'Reject',

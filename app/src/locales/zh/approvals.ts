@@ -3,7 +3,6 @@ export const approvals = {
   request: '申请详情',
   add: '发起申请',
   submit: '提交申请',
-  sent: '已提交给{{name}}',
   lists: {mine: '我发起的', toApprove: '待我审批', done: '已处理', company: '全公司'},
   empty: {
     mine: {title: '还没有申请', hint: '点按 + 申请请假、报销或补卡。'},

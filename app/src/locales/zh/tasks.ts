@@ -3,7 +3,6 @@ export const tasks = {
   task: '任务详情',
   add: '新建任务',
   assign: '指派任务',
-  assigned: '已指派给{{name}}',
   tabs: {open: '进行中', overdue: '已逾期', extensionRequested: '延期申请', done: '已完成'},
   states: {open: '进行中', overdue: '已逾期', extensionRequested: '申请延期中', done: '已完成'},
   empty: {

@@ -19,11 +19,16 @@ export function ApprovalList(): ReactNode {
     label:
       t(`approvals.lists.${value}`) + (value === 'toApprove' && toApprove ? ` (${toApprove})` : ''),
   }));
+  const add = (): void => {
+    // Back then returns to the list that has the new one.
+    setList('mine');
+    screens.navigate('NewApproval');
+  };
   return (
     <ListScreen
       title={t('approvals.title')}
       top={<Tabs<ListName> options={tabs} value={list} onChange={setList} />}
-      add={{label: t('approvals.add'), onPress: () => screens.navigate('NewApproval')}}
+      add={{label: t('approvals.add'), onPress: add}}
       {...useApprovals(list)}
       keyOf={approval => approval.id}
       renderItem={approval => <ApprovalRow approval={approval} />}

@@ -12,7 +12,6 @@ import {Notice} from 'components/Notice';
 import {Row} from 'components/Row';
 import {Screen} from 'layouts/Screen';
 import {useScreens, type ScreenProps} from 'lib/navigation';
-import {showToast} from 'lib/toast';
 import {requestApproval} from 'services/approvals';
 import {useOwnBook} from 'services/attendance/ledger';
 import {useMembers} from 'services/members';
@@ -42,8 +41,7 @@ function RequestForm({type, prefill, timetable}: Props & {timetable: Timetable})
     initial,
     draft: ['approval', type, prefill.kind, prefill.at].join('|'),
     async onSubmit(request, id) {
-      const {approver} = await requestApproval({...request, id});
-      showToast(t('approvals.sent', {name: approver.name}));
+      await requestApproval({...request, id});
       screens.replace('Approval', {id});
     },
   });

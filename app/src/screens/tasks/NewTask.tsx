@@ -10,7 +10,6 @@ import {TextField} from 'components/fields/TextField';
 import {useForm} from 'components/fields/useForm';
 import {Screen} from 'layouts/Screen';
 import {useScreens} from 'lib/navigation';
-import {showToast} from 'lib/toast';
 import {createTask} from 'services/tasks';
 import {useZone} from 'store';
 import {proposedDue} from './proposedDue';
@@ -23,8 +22,7 @@ export function NewTask(): ReactNode {
     initial: {dueAt: proposedDue(zone)},
     draft: 'task',
     async onSubmit(task, id) {
-      const {assignee} = await createTask({...task, id});
-      showToast(t('tasks.assigned', {name: assignee.name}));
+      await createTask({...task, id});
       screens.replace('Task', {id});
     },
   });

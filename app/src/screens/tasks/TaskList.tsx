@@ -36,17 +36,24 @@ function TaskRow({task}: {task: Task}): ReactNode {
 export function TaskList(): ReactNode {
   const {t} = useTranslation();
   const screens = useScreens();
-  const counts: Partial<Record<TaskState, number>> = useTaskCounts();
-  const [state, setState] = useState<TaskState>('open');
+  const {waiting, ...delayed} = useTaskCounts();
+  const counts: Partial<Record<TaskState, number>> = delayed;
+  const pressing = delayed.overdue ? 'overdue' : 'extensionRequested';
+  const [state, setState] = useState<TaskState>(waiting ? pressing : 'open');
   const tabs = TASK_STATES.map(value => ({
     value,
     label: t(`tasks.tabs.${value}`) + (counts[value] ? ` (${counts[value]})` : ''),
   }));
+  const add = (): void => {
+    // Back then returns to the list that has the new one.
+    setState('open');
+    screens.navigate('NewTask');
+  };
   return (
     <ListScreen
       title={t('tasks.title')}
       top={<Tabs<TaskState> options={tabs} value={state} onChange={setState} />}
-      add={{label: t('tasks.add'), onPress: () => screens.navigate('NewTask')}}
+      add={{label: t('tasks.add'), onPress: add}}
       {...useTasks(state)}
       keyOf={task => task.id}
       renderItem={task => <TaskRow task={task} />}

@@ -7,7 +7,7 @@ import {Text} from 'components/Text';
 import {formatMoment} from 'lib/format';
 import {useScreens} from 'lib/navigation';
 import {useMe, useZone} from 'store';
-import {gistOf, nameOf, timeOf, titleOf} from '../wording';
+import {gistOf, nameOf, timeOf, titleOf, TYPE_ICONS} from '../wording';
 import {StateChip} from './StateChip';
 
 export function ApprovalRow({approval}: {approval: Approval}): ReactNode {
@@ -20,6 +20,7 @@ export function ApprovalRow({approval}: {approval: Approval}): ReactNode {
   const isStuck = state === 'pending' && approver.hasLeft;
   return (
     <Row
+      icon={isOwn ? TYPE_ICONS[approval.type] : undefined}
       leading={<Avatar {...applicant} />}
       title={isOwn ? titleOf(approval) : applicant.name}
       detail={isOwn ? gistOf(approval) : `${titleOf(approval)} · ${gistOf(approval)}`}
