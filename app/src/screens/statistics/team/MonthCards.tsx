@@ -1,0 +1,149 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Figure, MonthStatus} from '@workplace/core/attendance';
+import {Avatar} from 'components/Avatar';
+import {Card} from 'components/Card';
+import {Chip} from 'components/Chip';
+import {Icon} from 'components/Icon';
+import {Row} from 'components/Row';
+import {Stack} from 'components/Stack';
+import {Text} from 'components/Text';
+import {formatMoment} from 'lib/format';
+import {useScreens} from 'lib/navigation';
+import {useZone} from 'store';
+import {colors} from 'theme';
+
+interface Props {
+  status: MonthStatus;
+}
+
+export const isReady = ({over, pending}: MonthStatus): boolean => over && pending.length === 0;
+
+function Condition({met, text}: {met: boolean; text: string}): ReactNode {
+  return (
+    <Stack row>
+      <Icon
+        name={met ? 'check-circle' : 'alert-circle-outline'}
+        color={colors.tones[met ? 'good' : 'bad'].ink}
+      />
+      <Text>{text}</Text>
+    </Stack>
+  );
+}
+
+export function StateCard({status}: Props): ReactNode {
+  const {t} = useTranslation();
+  const {closed, over, pending} = status;
+  const count = pending.length;
+  return (
+    <Card
+      title={t('statistics.closing.payroll')}
+      aside={
+        closed ? (
+          <Chip label={t('statistics.closing.closed')} tone="good" icon="lock-outline" />
+        ) : (
+          <Chip label={t('statistics.closing.open')} icon="lock-open-variant-outline" />
+        )
+      }>
+      {closed ? (
+        <Text>{t('statistics.closing.isClosed')}</Text>
+      ) : (
+        <>
+          <Text>{t(`statistics.closing.${isReady(status) ? 'ready' : 'notReady'}`)}</Text>
+          <Condition met={over} text={t(`statistics.closing.${over ? 'over' : 'notOver'}`)} />
+          <Condition
+            met={count === 0}
+            text={
+              count ? t('statistics.closing.undecided', {count}) : t('statistics.closing.decided')
+            }
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+/** The oldest come first, and more move up as these are decided. */
+const MOST_REQUESTS_SHOWN = 50;
+
+export function PendingCard({status: {pending}}: Props): ReactNode {
+  const {t} = useTranslation();
+  const screens = useScreens();
+  return (
+    pending.length > 0 && (
+      <Card flush>
+        {pending.slice(0, MOST_REQUESTS_SHOWN).map(({id, type, applicant, approver}) => (
+          <Row
+            key={id}
+            title={applicant.name}
+            detail={t('statistics.closing.waitsFor', {
+              type: t(`statistics.closing.types.${type}`),
+              name: approver.name,
+            })}
+            leading={<Avatar name={applicant.name} avatarUrl={applicant.avatarUrl} />}
+            trailing={<Icon name="chevron-right" />}
+            onPress={() => screens.push('Approval', {id})}
+          />
+        ))}
+      </Card>
+    )
+  );
+}
+
+export function ReviewCard({
+  status,
+  onReview,
+}: Props & {onReview(figure: Figure): void}): ReactNode {
+  const {t} = useTranslation();
+  const rows = (
+    [
+      ['missingCount', 'missing'],
+      ['absentDays', 'absent'],
+    ] as const
+  ).filter(([figure]) => status[figure] > 0);
+  return (
+    !status.closed &&
+    rows.length > 0 && (
+      <Card flush title={t('statistics.closing.review')}>
+        {rows.map(([figure, words]) => (
+          <Row
+            key={figure}
+            bold={false}
+            title={t(`statistics.closing.${words}`, {count: status[figure]})}
+            detail={t('statistics.closing.reviewHint')}
+            trailing={<Icon name="chevron-right" />}
+            onPress={() => onReview(figure)}
+          />
+        ))}
+      </Card>
+    )
+  );
+}
+
+export function HistoryCard({status: {history}}: Props): ReactNode {
+  const {t} = useTranslation();
+  const zone = useZone();
+  return (
+    history.length > 0 && (
+      <Card flush title={t('statistics.closing.history')}>
+        {history.map(({id, closed, reopened}) => (
+          <Stack key={id} gap={0}>
+            {reopened && (
+              <Row
+                icon="lock-open-variant-outline"
+                title={t('statistics.closing.reopenedBy', {name: reopened.by.name})}
+                date={formatMoment(reopened.at, zone)}>
+                {reopened.reason ? <Text>{reopened.reason}</Text> : null}
+              </Row>
+            )}
+            <Row
+              icon="lock-outline"
+              title={t('statistics.closing.closedBy', {name: closed.by.name})}
+              date={formatMoment(closed.at, zone)}
+            />
+          </Stack>
+        ))}
+      </Card>
+    )
+  );
+}

@@ -1,0 +1,52 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Figure, TeamRow} from '@workplace/core/attendance';
+import {Avatar} from 'components/Avatar';
+import {Chip} from 'components/Chip';
+import {Row} from 'components/Row';
+import {Stack} from 'components/Stack';
+import {formatDuration} from 'lib/format';
+import {describeFigure, EXCEPTION_FIGURES, FIGURE_TONES} from '../figures';
+import type {Arrangement} from './arrangement';
+
+interface Props {
+  row: TeamRow;
+  arrangement: Arrangement;
+  onPress(): void;
+}
+
+/** The table's row on a phone: exceptions, and whatever figure it is sorted or filtered by. */
+export function PersonRow({row, arrangement: {sortBy, only}, onPress}: Props): ReactNode {
+  const {t} = useTranslation();
+  const {totals} = row;
+  const worked = formatDuration(totals.workedMin);
+  const figures = [...new Set([sortBy, only, ...EXCEPTION_FIGURES])].filter(
+    (figure): figure is Figure => figure !== 'name' && figure !== null && totals[figure] > 0,
+  );
+  return (
+    <Row
+      title={row.name}
+      detail={
+        totals.dueDays > 0
+          ? t('statistics.table.present', {
+              present: totals.attendedDays,
+              due: totals.dueDays,
+              worked,
+            })
+          : t('statistics.table.presentEveryday', {count: totals.attendedDays, worked})
+      }
+      leading={<Avatar name={row.name} avatarUrl={row.avatarUrl} />}
+      onPress={onPress}>
+      <Stack row wrap gap={1}>
+        {row.left && <Chip label={t('statistics.table.left')} />}
+        {figures.map(figure => (
+          <Chip
+            key={figure}
+            label={describeFigure(figure, totals[figure])}
+            tone={FIGURE_TONES[figure]}
+          />
+        ))}
+      </Stack>
+    </Row>
+  );
+}

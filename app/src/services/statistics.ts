@@ -1,0 +1,50 @@
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import type {ReplyOf} from '@workplace/core';
+import {
+  statisticsApi,
+  type FlaggedPunch,
+  type MonthStatus,
+  type ReviewFlag,
+  type TeamRow,
+  type TodayGroup,
+  type TodayRow,
+} from '@workplace/core/attendance';
+import {SECOND, type DateRange} from '@workplace/core/time';
+import {fetchAll, usePages, useReply, write, type Pages, type QueryOptions} from './api/queries';
+
+/** A punch tells only its own maker, so a live view has to ask again. */
+const live = (watching: boolean): QueryOptions => (watching ? {refetchInterval: 20 * SECOND} : {});
+
+export const useTodayCounts = (
+  watching: boolean,
+): UseQueryResult<ReplyOf<typeof statisticsApi.today>> =>
+  useReply('attendance', statisticsApi.today, {}, live(watching));
+
+export const useTodayPeople = (group: TodayGroup, watching: boolean): Pages<TodayRow> =>
+  usePages('attendance', statisticsApi.todayPeople, {params: {group}, query: {}}, live(watching));
+
+/** The whole table, so that searching and sorting need no server. */
+export const useTeamRows = ({from, to}: DateRange): UseQueryResult<TeamRow[]> =>
+  useQuery({
+    queryKey: ['attendance', 'team', from, to],
+    queryFn: () => fetchAll(statisticsApi.team, {query: {from, to}}),
+  });
+
+export const useTrend = ({
+  from,
+  to,
+}: DateRange): UseQueryResult<ReplyOf<typeof statisticsApi.trend>> =>
+  useReply('attendance', statisticsApi.trend, {query: {from, to}});
+
+export const useFlagged = ({from, to}: DateRange, flag?: ReviewFlag): Pages<FlaggedPunch> =>
+  usePages('attendance', statisticsApi.flagged, {query: {from, to, flag}});
+
+/** Polled too: a request sent to another approver tells the admin nothing. */
+export const useMonthStatus = (month: string, watching: boolean): UseQueryResult<MonthStatus> =>
+  useReply('attendance', statisticsApi.month, {params: {month}}, live(watching));
+
+export const closeMonth = (month: string): Promise<unknown> =>
+  write('attendance', statisticsApi.close, {params: {month}});
+
+export const reopenMonth = (month: string, reason: string): Promise<unknown> =>
+  write('attendance', statisticsApi.reopen, {params: {month}, body: {reason}});
