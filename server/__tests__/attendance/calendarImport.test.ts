@@ -160,9 +160,9 @@ test('dates of a closed month are shown and left out', async () => {
   ]);
 });
 
-test('a byte-order mark and a line folded inside a character are read', async () => {
+test('a byte-order mark, long runs of spaces and a line folded inside a character are read', async () => {
   const {read} = await importer();
-  const file = icsOf([allDay('元旦', '20260101')]);
+  const file = icsOf([allDay('元旦', '20260101', null, `DESCRIPTION:${' '.repeat(500_000)}.`)]);
   const cut = file.indexOf('元') + 1;
   const bytes = Buffer.concat([
     Buffer.from('\ufeff'),

@@ -3,7 +3,7 @@ import {date} from '../../api/fields';
 import {refusals} from '../../api/refusal';
 import {DATE_KINDS, type CalendarEntry} from '../rule';
 
-export const MAX_CALENDAR_BYTES = 2 * 1024 * 1024;
+export const MAX_CALENDAR_BYTES = 1024 * 1024;
 /** The most dates that one file may cover, and that one import may set. */
 export const MAX_CALENDAR_DATES = 2000;
 

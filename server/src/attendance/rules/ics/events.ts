@@ -22,7 +22,7 @@ export interface CalendarEvent {
 
 function decode(bytes: Buffer): string {
   // A line may be folded in the middle of a character, so unfolding comes before decoding.
-  const unfolded = Buffer.from(bytes.toString('latin1').replace(/\r*\n[ \t]/g, ''), 'latin1');
+  const unfolded = Buffer.from(bytes.toString('latin1').replace(/\r{0,2}\n[ \t]/g, ''), 'latin1');
   try {
     return new TextDecoder('utf-8', {fatal: true}).decode(unfolded);
   } catch {
@@ -31,8 +31,9 @@ function decode(bytes: Buffer): string {
 }
 
 function parseCalendars(text: string): Component[] {
+  const lines = text.split(/[\r\n]+/).map(line => line.trim());
   try {
-    const parsed = ICAL.parse(text.trim().replace(/\s*[\r\n]/g, '\n')) as unknown[];
+    const parsed = ICAL.parse(lines.filter(Boolean).join('\n')) as unknown[];
     const roots = (typeof parsed[0] === 'string' ? [parsed] : parsed) as unknown[][];
     return roots.map(root => new ICAL.Component(root)).filter(root => root.name === 'vcalendar');
   } catch {

@@ -77,6 +77,13 @@ function expand(
       spend();
       return super.check_contracting_rules();
     }
+    override increment_monthday(days: number): void {
+      // It moves a day at a time, so a long interval is more work.
+      for (let left = days; left > 7; left -= 7) {
+        spend();
+      }
+      super.increment_monthday(days);
+    }
     override expand_year_days(year: number): number {
       spend();
       return super.expand_year_days(year);
@@ -124,6 +131,7 @@ export function occurrencesOf(
     ...event.extraDates,
     ...event.rules.flatMap(rule => expand(event, rule, window.to, step)),
   ];
+  replaced.forEach(() => spend());
   const skipped = new Set([...event.exceptDates, ...replaced].map(toDate));
   const earliest = repeats(event) ? addDays(window.from, -MAX_EVENT_DAYS) : '';
   return [...new Set(starts.map(toDate))]
