@@ -17,7 +17,7 @@ export async function locate(): Promise<Fix> {
 }
 
 const RENEW_MS = 5 * SECOND;
-const FRESH_MS = 30 * SECOND;
+const FRESH_MS = 15 * SECOND;
 
 /** Whether a fix still says where the person is. */
 const isFresh = (fix: Fix): boolean => Math.abs(Date.now() - fix.takenAt) <= FRESH_MS;

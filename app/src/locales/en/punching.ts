@@ -29,6 +29,7 @@ export const punching = {
     searching: 'Finding your position',
     found: 'Your position',
     anywhere: 'Any place counts',
+    within: 'Inside {{site}}',
     inside: 'Inside {{site}}, {{distance}} from its centre',
     outside: '{{distance}} outside {{site}}',
     away: '{{distance}} from {{site}}',
@@ -139,7 +140,7 @@ export const punching = {
     absent: 'No punch on a day that was due',
     excused: 'Excused: {{text}}',
     field: 'Field check-ins count wherever they are made',
-    open: 'Still at work; the open stretch counts once it is closed',
+    open: 'Still at work, {{time}} so far; the open stretch counts once it is closed',
   },
   figures: {
     workedMin: 'Worked',
@@ -172,6 +173,7 @@ export const punching = {
     title: 'Day',
     noSuchDate: 'There is no such date',
     closed: '{{month}} is closed for payroll, so its figures are fixed.',
+    correcting: 'Correction pending',
     correct: 'Request correction',
     askAdmin: 'A correction cannot move a punch. An admin can excuse it.',
     trail: 'Trail',
@@ -198,7 +200,7 @@ export const punching = {
     reasonHint: 'The member sees it, with your name and the time.',
     actions: {
       setAsidePunch: 'Set aside',
-      setAsideLeave: 'Not taken',
+      setAsideLeave: 'Set aside',
       excuse: 'Excuse',
       undo: 'Undo',
     },

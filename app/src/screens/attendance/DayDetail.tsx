@@ -59,7 +59,7 @@ function JudgedDay({navigation, route}: ScreenProps<'Day'>): ReactNode {
               text={t('punching.day.closed', {month: formatMonth(monthOf(date))})}
             />
           )}
-          <VerdictCard day={day} isOwn={isOwn} onChange={onChange} />
+          <VerdictCard book={data} day={day} isOwn={isOwn} onChange={onChange} />
           <CoversCard day={day} ledger={data.ledger} onChange={onChange} />
           <Timeline day={day} ledger={data.ledger} onChange={onChange}>
             {onChange && day.workDate.start <= Date.now() && (

@@ -14,13 +14,14 @@ export function ShiftReminders(): null {
   const {t} = useTranslation();
   const {data: book} = useOwnBook();
   const now = useNow(HOUR);
+  // Planning anew drops what is past, so it waits for a new work date and never races a reminder.
+  const today = book && rangeAround(book.rulebook, book.facts, now).to;
   const notices = useMemo((): LocalNotice[] => {
-    if (!book) {
+    if (!book || !today) {
       return [];
     }
-    const {rulebook, facts} = book;
-    const {from, to} = rangeAround(rulebook, facts, now);
-    return judge(rulebook, facts, {from, to: addDays(to, DAYS_AHEAD)}, now).flatMap(day =>
+    const range = {from: addDays(today, -1), to: addDays(today, DAYS_AHEAD)};
+    return judge(book.rulebook, book.facts, range, Date.now()).flatMap(day =>
       shiftReminders(day).map(({kind, at, due}) => ({
         id: `shift-${kind}-${day.date}`,
         kind: 'shift',
@@ -30,7 +31,7 @@ export function ShiftReminders(): null {
         link: 'check-in',
       })),
     );
-  }, [book, now, t]);
+  }, [book, today, t]);
   usePlannedNotices('shift', notices);
   return null;
 }

@@ -149,7 +149,10 @@ export function punchPlaceInWords(judged: JudgedPunch<LedgerPunch>, t: TFunction
   const {nearest, punch} = judged;
   const {accuracyM} = punch.record;
   return [
-    nearest && placeInWords(nearest, isFenced(judged), t),
+    nearest &&
+      (judged.inFence
+        ? t('punching.place.within', {site: nearest.site.name})
+        : placeInWords(nearest, isFenced(judged), t)),
     accuracyM !== null && t('punching.place.accuracy', {distance: formatDistance(accuracyM)}),
   ]
     .filter(Boolean)

@@ -11,7 +11,6 @@ import {dutyInWords} from '../words';
 import {DayChips} from './DayChips';
 import {LastPunch} from './LastPunch';
 import {KIND_ICONS} from './PunchChips';
-import {RefusedPunches} from './PunchNotices';
 
 /** Today's status for Home. Its button opens Check-in, whose main button is the same punch. */
 export function PunchStatusCard(): ReactNode {
@@ -33,7 +32,6 @@ export function PunchStatusCard(): ReactNode {
             : t(query.isError ? 'punching.rule.unknown' : 'punching.rule.loading')}
         </Text>
       )}
-      <RefusedPunches />
       <Button
         kind={called ? 'main' : 'outlined'}
         icon={KIND_ICONS[next]}

@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {correctionFor, type Day, type Reason} from '@workplace/core/attendance';
-import {toIso} from '@workplace/core/time';
+import {correctionFor, workedSoFar, type Day, type Reason} from '@workplace/core/attendance';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Detail} from 'components/Detail';
@@ -10,10 +9,11 @@ import {Icon, type IconName} from 'components/Icon';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {formatDuration} from 'lib/format';
-import {useScreens} from 'lib/navigation';
+import type {Book} from 'services/attendance/ledger';
 import {colors, space, type Tone} from 'theme';
 import {dutyInWords, punctualityInWords, reasonInWords} from '../words';
 import type {Adjustable} from './AdjustSheet';
+import {CorrectionButton} from './CorrectionButton';
 import {DayChips, EXCEPTION_TONES} from './DayChips';
 
 interface LineProps {
@@ -36,13 +36,13 @@ function Line({text, icon, tone, children}: LineProps): ReactNode {
 }
 
 interface Props extends Adjustable {
+  book: Book;
   day: Day;
   isOwn: boolean;
 }
 
-function Finding({day, reason, isOwn, onChange}: Props & {reason: Reason}): ReactNode {
+function Finding({book, day, reason, isOwn, onChange}: Props & {reason: Reason}): ReactNode {
   const {t} = useTranslation();
-  const screens = useScreens();
   const {exception, excused} = reason;
   const text = reasonInWords(day, reason, t);
   if (excused) {
@@ -55,19 +55,7 @@ function Finding({day, reason, isOwn, onChange}: Props & {reason: Reason}): Reac
     <Line icon="alert-circle-outline" tone={EXCEPTION_TONES[exception]} text={text}>
       {(correction || onChange) && (
         <Stack row wrap>
-          {correction && (
-            <Button
-              kind="outlined"
-              label={t('punching.day.correct')}
-              onPress={() =>
-                screens.navigate('NewApproval', {
-                  type: 'correction',
-                  kind: correction.kind,
-                  at: toIso(correction.at),
-                })
-              }
-            />
-          )}
+          {correction && <CorrectionButton book={book} date={day.date} {...correction} />}
           {onChange && (
             <Button
               kind="outlined"
@@ -98,12 +86,12 @@ const FIGURES = [
 /** A day's status, why it is so, and its figures. */
 export function VerdictCard(props: Props): ReactNode {
   const {t} = useTranslation();
-  const {day} = props;
+  const {book, day} = props;
   const findings = [
     ...day.punches.flatMap(one => {
       const text = punctualityInWords(day, one, t);
       const line = text && <Line key={text} icon="check-circle-outline" tone="good" text={text} />;
-      return line ? {at: one.punch.at, line} : [];
+      return line ? {at: one.punch.kind === 'in' ? -Infinity : Infinity, line} : [];
     }),
     ...day.reasons.map((reason, index) => ({
       at: 'at' in reason ? reason.at : 0,
@@ -117,7 +105,11 @@ export function VerdictCard(props: Props): ReactNode {
       {day.fieldDay && <Line icon="map-marker-path" tone="info" text={t('punching.why.field')} />}
       {findings.sort((a, b) => a.at - b.at).map(({line}) => line)}
       {day.openSince !== null && (
-        <Line icon="timer-outline" tone="good" text={t('punching.why.open')} />
+        <Line
+          icon="timer-outline"
+          tone="good"
+          text={t('punching.why.open', {time: formatDuration(workedSoFar(book, day, Date.now()))})}
+        />
       )}
       <Stack row wrap gap={0} style={styles.figures}>
         {FIGURES.filter(name => name === 'workedMin' || day[name] > 0).map(name => (
