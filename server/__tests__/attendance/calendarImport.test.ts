@@ -173,6 +173,13 @@ test('a byte-order mark, long runs of spaces and a line folded inside a characte
   expect((await read(bytes)).entries).toMatchObject([{name: '元旦'}]);
 });
 
+test.each(['\n', '\r', '\r\r\n'])('folded lines that end in %j are read', async ending => {
+  const {read} = await importer();
+  const text = icsOf([allDay('New\r\n  Year', '20260101')]).toString();
+  const {entries} = await read(Buffer.from(text.replaceAll('\r\n', ending)));
+  expect(entries).toMatchObject([{name: 'New Year'}]);
+});
+
 test('an empty calendar is empty, and other files are refused with their cause', async () => {
   const {read, refusal} = await importer();
   const file = icsOf([allDay('Año Nuevo', '20260101')]);

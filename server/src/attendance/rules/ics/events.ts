@@ -22,7 +22,7 @@ export interface CalendarEvent {
 
 function decode(bytes: Buffer): string {
   // A line may be folded in the middle of a character, so unfolding comes before decoding.
-  const unfolded = Buffer.from(bytes.toString('latin1').replace(/\r{0,2}\n[ \t]/g, ''), 'latin1');
+  const unfolded = Buffer.from(bytes.toString('latin1').replace(/[\r\n]{1,3}[ \t]/g, ''), 'latin1');
   try {
     return new TextDecoder('utf-8', {fatal: true}).decode(unfolded);
   } catch {
