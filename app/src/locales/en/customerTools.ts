@@ -13,7 +13,7 @@ export const customerTools = {
   import: {
     title: 'Import customers',
     summary: 'From an Excel, CSV or vCard file',
-    hint: 'A spreadsheet needs headings such as Name, Company, Phone and Email, and may hold {{limit}} customers. You see a preview first, and those you already have are skipped.',
+    hint: 'A spreadsheet needs headings such as Name, Company, Phone and Email, and may hold {{limit, number}} customers. You see a preview first, and those you already have are skipped.',
     choose: 'Choose file',
     another: 'Choose another file',
     personalHint: 'Only you will see them.',

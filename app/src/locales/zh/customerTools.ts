@@ -12,7 +12,7 @@ export const customerTools = {
   import: {
     title: '导入客户',
     summary: '支持 Excel、CSV 和 vCard 文件',
-    hint: '表格需要有“姓名、公司、电话、邮箱”等表头，最多 {{limit}} 位客户。导入前可以预览，已有的客户会自动跳过。',
+    hint: '表格需要有“姓名、公司、电话、邮箱”等表头，最多 {{limit, number}} 位客户。导入前可以预览，已有的客户会自动跳过。',
     choose: '选择文件',
     another: '选择其他文件',
     personalHint: '只有你自己可以看到。',

@@ -24,7 +24,10 @@ export function Home(): ReactNode {
   const screens = useScreens();
   const {entries, query} = useAgenda();
   const unread = useUnreadAnnouncements();
-  const today = entries?.filter(entry => entry.section !== 'upcoming');
+  // A report is written when its day is over, so it is no business of the morning's.
+  const today = entries?.filter(
+    ({due, section, kind}) => due || (section === 'today' && kind !== 'reportDue'),
+  );
   return (
     <Screen title={t('home.title')} query={query}>
       <QueueNotice />

@@ -1,4 +1,5 @@
 import type {Text} from '@workplace/core';
+import {importRefusals, MAX_IMPORT_ROWS} from '@workplace/core/customers/tools';
 
 export const TEXT_FIELDS = ['name', 'org', 'title', 'phone', 'email', 'addressText'] as const;
 
@@ -15,6 +16,13 @@ export interface Entry extends Partial<Record<(typeof TEXT_FIELDS)[number], stri
 export interface Contents {
   entries: Entry[];
   unusedColumns: string[];
+}
+
+export function withinLimit<Item>(items: Item[]): Item[] {
+  if (items.length > MAX_IMPORT_ROWS) {
+    throw importRefusals.tooManyRows({limit: MAX_IMPORT_ROWS});
+  }
+  return items;
 }
 
 const HAN = /^\p{Script=Han}+$/u;

@@ -1,20 +1,13 @@
 import {isUtf8} from 'node:buffer';
-import {importRefusals, MAX_IMPORT_ROWS} from '@workplace/core/customers/tools';
+import {importRefusals} from '@workplace/core/customers/tools';
 import {readCsv} from './csv';
-import type {Contents} from './entry';
+import {withinLimit, type Contents} from './entry';
 import {readCards} from './vcard';
 import {readWorkbook} from './workbook';
 
 const ZIP = '504b0304';
 /** The container of .xls files, and of workbooks that have a password. */
 const COMPOUND_FILE = 'd0cf11e0';
-
-function withinLimit<Item>(items: Item[]): Item[] {
-  if (items.length > MAX_IMPORT_ROWS) {
-    throw importRefusals.tooManyRows({limit: MAX_IMPORT_ROWS});
-  }
-  return items;
-}
 
 async function readAnyFormat(bytes: Buffer): Promise<Contents | null> {
   if ([ZIP, COMPOUND_FILE].includes(bytes.toString('hex', 0, 4))) {

@@ -1,10 +1,12 @@
 import {fill} from '@workplace/core';
-import {addressLine, fullName, isOwnTag, type Contents, type Entry} from './entry';
+import {addressLine, fullName, isOwnTag, withinLimit, type Contents, type Entry} from './entry';
 import {headingOf, type Column} from './headings';
 import {REASONS} from './reasons';
 
 /** How far down the headings may stand, under titles and empty rows. */
 export const HEADING_ROWS = 30;
+
+const MAX_COLUMNS = 300;
 
 const NAMING: Column[] = ['name', 'given', 'family', 'customer', 'org'];
 const ADDRESS: Column[] = ['street', 'street2', 'city', 'region', 'postcode', 'country'];
@@ -18,7 +20,9 @@ const ROW_OF_SHEET = {en: '{sheet}, row {row}', zh: '{sheet} 第 {row} 行'};
 /** The row that names the most known columns, one of them a name. `known` is 0 if there is none. */
 export function findHeadings(rows: readonly string[][]): {index: number; known: number} {
   const counts = rows.slice(0, HEADING_ROWS).map(cells => {
-    const columns = new Set(cells.flatMap(cell => headingOf(cell)?.column ?? []));
+    const columns = new Set(
+      cells.slice(0, MAX_COLUMNS).flatMap(cell => headingOf(cell)?.column ?? []),
+    );
     return NAMING.some(column => columns.has(column)) ? columns.size : 0;
   });
   const known = Math.max(0, ...counts);
@@ -77,12 +81,13 @@ const isFilled = (cell: string | undefined): boolean => Boolean(cell?.trim());
 /** The customers of a CSV file or of one sheet. Null if it has no headings. */
 export function readTable(rows: readonly string[][], sheet?: string): Contents | null {
   const {index, known} = findHeadings(rows);
-  const headings = rows[index];
+  const headings = rows[index]?.slice(0, MAX_COLUMNS);
   if (known === 0 || !headings) {
     return null;
   }
   const read = rowReader(headings);
   const body = rows.slice(index + 1);
+  const filled = withinLimit(body.filter(cells => cells.some(isFilled)));
   const entries = body.flatMap((cells, offset): Entry[] => {
     const repeatsHeadings = cells.every((cell, column) => cell === headings[column]);
     if (!cells.some(isFilled) || repeatsHeadings) {
@@ -102,7 +107,7 @@ export function readTable(rows: readonly string[][], sheet?: string): Contents |
   });
   const unusedColumns = headings.filter(
     (text, column) =>
-      isFilled(text) && !headingOf(text) && body.some(cells => isFilled(cells[column])),
+      isFilled(text) && !headingOf(text) && filled.some(cells => isFilled(cells[column])),
   );
   return {entries, unusedColumns: unusedColumns.map(text => text.trim().slice(0, 60))};
 }

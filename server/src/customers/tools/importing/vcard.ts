@@ -8,23 +8,31 @@ type Property = VCard.Property & {encoding?: string; charset?: string; pref?: st
 
 const CARD = {en: 'Card {row}', zh: '第 {row} 张名片'};
 const QUOTED_PRINTABLE = /^[^:]*QUOTED-PRINTABLE/i;
+const WANTED =
+  /^(?:[\w-]+\.)?(?:BEGIN|END|VERSION|FN|N|ORG|TITLE|ROLE|TEL|EMAIL|ADR|CATEGORIES)[;:]/i;
 
-/** As `vcf` needs it: CRLF, no quoted-printable soft breaks, and no colon before a line's value. */
-function prepare(card: string): string {
-  const lines: string[] = [];
+/** One line for each property. `vcf` would take a quoted-printable soft break for a line's end. */
+function unfold(card: string): string[] {
+  const properties: string[][] = [];
+  let [encoded, broken] = [false, false];
   for (const line of card.split('\n')) {
-    const last = lines.at(-1);
-    if (last?.endsWith('=') && QUOTED_PRINTABLE.test(last)) {
-      lines[lines.length - 1] = last.slice(0, -1) + line;
-    } else {
-      lines.push(line);
+    const folded = !broken && /^[ \t]/.test(line);
+    if (!broken && !folded) {
+      properties.push([]);
+      encoded = QUOTED_PRINTABLE.test(line);
     }
+    broken = encoded && line.endsWith('=');
+    properties.at(-1)?.push(line.slice(folded ? 1 : 0, broken ? -1 : undefined));
   }
-  return lines
-    .join('\r\n')
-    .replace(/\r\n[ \t]/g, '')
-    .replace(/;(?:LABEL|GEO)="[^"]*"/gi, '');
+  return properties.map(pieces => pieces.join(''));
 }
+
+/** As `vcf` needs it: CRLF, no colon before a value, and no long gaps, which it crawls through. */
+const prepare = (card: string): string =>
+  unfold(card)
+    .filter(line => WANTED.test(line))
+    .map(line => line.replace(/;(?:LABEL|GEO)="[^"]*"/gi, '').replace(/\s+/g, ' '))
+    .join('\r\n');
 
 type Decode = (quotedPrintable: Buffer) => Buffer;
 

@@ -9,8 +9,8 @@ const CHUNK = 16 * 1024;
 /** The reader fills the whole rectangle up to a sheet's last row and column, however empty it is. */
 const MAX_CELLS = 5_000_000;
 const LAST_ROW = 1_048_576;
-const ROW_NUMBER = /<(?:\w+:)?row\s[^<>]*?\br\s*=\s*["']([^"'<>]*)/g;
-const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br\s*=\s*["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>/g;
+const ROW_OR_CELL = /<(?:\w+:)?(row|c)(\s[^<>]*)/g;
+const ADDRESS = /\sr\s*=\s*["']([A-Z]*)([^"']*)/;
 
 /** The XML files of the workbook. Sizes are counted, since a zip file's own word may be wrong. */
 async function unzip(bytes: Buffer): Promise<Buffer[]> {
@@ -47,12 +47,14 @@ const columnNumber = (letters: string): number =>
 
 function cellsSpanned(xml: string): number {
   let [lastRow, rows, columns] = [0, 0, 0];
-  for (const [, row] of xml.matchAll(ROW_NUMBER)) {
+  for (const [, tag, attributes = ''] of xml.matchAll(ROW_OR_CELL)) {
+    const [, letters = '', row = 0] = ADDRESS.exec(attributes) ?? [];
     lastRow = Math.max(lastRow, Number(row));
-  }
-  for (const [, letters = '', row] of xml.matchAll(FILLED_CELL)) {
-    rows = Math.max(rows, Number(row));
-    columns = Math.max(columns, columnNumber(letters));
+    // A tag that closes itself is an empty cell with a style.
+    if (tag === 'c' && !attributes.endsWith('/')) {
+      rows = lastRow;
+      columns = Math.max(columns, columnNumber(letters));
+    }
   }
   return lastRow <= LAST_ROW ? lastRow + rows * columns : Infinity;
 }
