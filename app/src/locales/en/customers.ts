@@ -135,11 +135,15 @@ export const customers = {
   },
   remove: {
     action: 'Delete permanently',
-    title: 'Delete {{name}}?',
-    hint: 'The customer and its whole follow-up log will be deleted for everyone.',
+    delete: {
+      title: 'Delete {{name}}?',
+      hint: 'The customer and its whole follow-up log will be deleted for everyone.',
+    },
     proceed: 'Continue',
-    againTitle: 'This cannot be undone',
-    againHint: 'Nobody will be able to bring {{name}} back.',
+    deleteAgain: {
+      title: 'This cannot be undone',
+      hint: 'Nobody will be able to bring {{name}} back.',
+    },
     done: 'Customer deleted',
   },
 };

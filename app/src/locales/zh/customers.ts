@@ -118,11 +118,9 @@ export const customers = {
   },
   remove: {
     action: '永久删除',
-    title: '删除{{name}}？',
-    hint: '该客户及其全部跟进记录将被删除，所有人都无法再查看。',
+    delete: {title: '删除{{name}}？', hint: '该客户及其全部跟进记录将被删除，所有人都无法再查看。'},
     proceed: '继续',
-    againTitle: '此操作无法撤销',
-    againHint: '删除后，任何人都无法找回{{name}}。',
+    deleteAgain: {title: '此操作无法撤销', hint: '删除后，任何人都无法找回{{name}}。'},
     done: '客户已删除',
   },
 };

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {Linking} from 'react-native';
+import {Linking, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {numberToDial, type Customer} from '@workplace/core/customers';
 import {Button, type ButtonProps} from 'components/Button';
@@ -30,6 +30,14 @@ export function ContactButton({way, customer, kind, onOpen}: Props): ReactNode {
   }
 
   return address ? (
-    <Button grow kind={kind} icon={icon} label={t(`customers.contact.${way}`)} onPress={reach} />
+    <View style={kind === 'plain' ? styles.third : styles.share}>
+      <Button kind={kind} icon={icon} label={t(`customers.contact.${way}`)} onPress={reach} />
+    </View>
   ) : null;
 }
+
+const styles = StyleSheet.create({
+  third: {flex: 1},
+  // Outlined, equal thirds would break the longest label on a small phone.
+  share: {flexGrow: 1},
+});

@@ -44,7 +44,7 @@ export function CustomerSummary({
         </Stack>
       )}
       {phoneKey || email ? (
-        <Stack row>
+        <Stack row wrap>
           {WAYS.map(way => (
             <ContactButton
               key={way}

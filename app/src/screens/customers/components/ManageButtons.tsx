@@ -78,23 +78,20 @@ export function ManageButtons({customer}: {customer: Customer}): ReactNode {
           onClose={closer(step)}
         />
       )}
-      {step === 'delete' && (
+      {/* One sheet asks both questions: iOS drops a modal that opens while another closes. */}
+      {(step === 'delete' || step === 'deleteAgain') && (
         <ConfirmSheet
           danger
-          title={t('customers.remove.title', {name})}
-          message={t('customers.remove.hint')}
-          confirmLabel={t('customers.remove.proceed')}
-          onConfirm={() => setStep('deleteAgain')}
-          onClose={closer(step)}
-        />
-      )}
-      {step === 'deleteAgain' && (
-        <ConfirmSheet
-          danger
-          title={t('customers.remove.againTitle')}
-          message={t('customers.remove.againHint', {name})}
-          confirmLabel={t('customers.remove.action')}
-          onConfirm={() => leaveAfter(deleteCustomer(id), t('customers.remove.done'))}
+          title={t(`customers.remove.${step}.title`, {name})}
+          message={t(`customers.remove.${step}.hint`, {name})}
+          confirmLabel={t(
+            step === 'delete' ? 'customers.remove.proceed' : 'customers.remove.action',
+          )}
+          onConfirm={() =>
+            step === 'delete'
+              ? setStep('deleteAgain')
+              : leaveAfter(deleteCustomer(id), t('customers.remove.done'))
+          }
           onClose={closer(step)}
         />
       )}
