@@ -24,13 +24,16 @@ const clip = (letters: readonly string[], length = TERM_LENGTH): string =>
 
 export const sortNameOf = (name: string): string => clip([...fold(name)], 40);
 
+/** Numbers are typed in any grouping: `020 7946` and `0207946` are one word. */
+const joinDigits = (text: string): string => text.replace(/(\d) (?=\d)/g, '$1');
+
 /** The text from each place where a word may start. */
 function tailsOf(text: string): string[] {
   const letters = [...fold(text)];
   return letters.flatMap((letter, index) => {
     const before = letters[index - 1] ?? ' ';
     const starts = letter !== ' ' && (before === ' ' || UNSPACED.test(before + letter));
-    return starts ? [clip(letters.slice(index))] : [];
+    return starts ? [clip([...joinDigits(letters.slice(index).join(''))])] : [];
   });
 }
 
@@ -60,8 +63,7 @@ export interface Search {
 }
 
 export function searchOf(typed: string): Search {
-  const folded = fold(typed);
-  const text = /^[\d ]+$/.test(folded) ? folded.replace(/ /g, '') : folded;
+  const text = joinDigits(fold(typed));
   const words = text.split(' ', MAX_WORDS).filter(Boolean);
   return {phrase: clip([...text]), words: words.map(word => clip([...word]))};
 }

@@ -28,6 +28,8 @@ const SEARCHES = [
   ['+44 20 7946', [ZOE]],
   ['020 7946-01', [ZOE]],
   ['0123', [ZOE]],
+  ['zoe 020 7946', [ZOE]],
+  ['24/7', [SAM]],
   ['2345', [LI]],
   ['%', []],
   ['_', []],
@@ -38,7 +40,7 @@ test('the server and the device find the same customers', async () => {
   const {admin, ann} = await server.team(null);
   const all = [];
   for (const fields of [
-    {name: SAM, org: 'Reed Reeds', tags: ['Key account']},
+    {name: SAM, org: 'Reed Reeds', tags: ['Key account', '24/7']},
     {name: ZOE, org: 'Reed & Sons', phone: '+44 20 7946 0123'},
     {name: LI, org: '上海ABC科技有限公司', phone: '+86 131 2345 6789'},
     {name: ODD},
