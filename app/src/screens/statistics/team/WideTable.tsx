@@ -85,6 +85,7 @@ function Cell({
 /** Only the rows in view are drawn. The headings and the names stay put while the figures scroll. */
 export function WideTable({rows, figures, onPerson, onFigure, ...arranging}: Props): ReactNode {
   const {t} = useTranslation();
+  const {sortBy, descending} = arranging.arrangement;
   const [scrolled] = useState(() => new Animated.Value(0));
   const pinned = [styles.pinned, {transform: [{translateX: scrolled}]}];
   return (
@@ -112,6 +113,8 @@ export function WideTable({rows, figures, onPerson, onFigure, ...arranging}: Pro
           ))}
         </View>
         <FlashList
+          // A new order starts from its top.
+          key={`${sortBy} ${descending}`}
           data={rows}
           extraData={figures}
           keyExtractor={row => row.userId}
