@@ -1,9 +1,10 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, Modal, Pressable, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radius, space} from 'theme';
 import {IconButton} from './IconButton';
+import {Scroller} from './Scroller';
 import {Stack} from './Stack';
 import {Text} from './Text';
 import {Toasts} from './Toasts';
@@ -46,13 +47,7 @@ export function Sheet({title, onClose, footer, tall, children}: Props): ReactNod
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Stack>
-          {tall ? (
-            children
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
-            </ScrollView>
-          )}
+          {tall ? children : <Scroller contentContainerStyle={styles.body}>{children}</Scroller>}
           {footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
         </View>
       </KeyboardAvoidingView>

@@ -34,10 +34,16 @@ function Message({
 
 const config: ToastConfig = {message: params => <Message {...params} />};
 
-/** Where `showToast` appears: under the header, clear of the footer button and the keyboard. */
+/** Where `showToast` appears: above the footer button, the add button and the keyboard. */
 export function Toasts(): ReactNode {
   useEffect(() => handToastOn, []);
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + space(15)} />;
+  return (
+    <Toast
+      config={config}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + space(20)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

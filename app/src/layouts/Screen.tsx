@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Awaiting} from 'components/Awaiting';
+import {Scroller} from 'components/Scroller';
 import {COLUMN, space} from 'theme';
 import {ADD_CLEARANCE, Frame, type FrameProps} from './Frame';
 import {usePullToRefresh} from './usePullToRefresh';
@@ -13,8 +14,7 @@ export function Screen({children, ...frame}: FrameProps & {children?: ReactNode}
   const refreshControl = usePullToRefresh(frame.query);
   return (
     <Frame {...frame}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <Scroller
         refreshControl={refreshControl}
         contentContainerStyle={[
           styles.content,
@@ -22,7 +22,7 @@ export function Screen({children, ...frame}: FrameProps & {children?: ReactNode}
           frame.add && styles.clear,
         ]}>
         {children ?? <Awaiting query={frame.query} />}
-      </ScrollView>
+      </Scroller>
     </Frame>
   );
 }

@@ -1,6 +1,7 @@
-import type {ReactNode} from 'react';
+import {useContext, useEffect, useRef, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {colors, fontSize, radius, space} from 'theme';
-import {Stack} from '../Stack';
+import {Reveal, type ViewRef} from '../Scroller';
 import {Text} from '../Text';
 import type {Labelled} from './field';
 
@@ -11,8 +12,15 @@ export function FieldFrame({
   error,
   children,
 }: Labelled & {children: ReactNode}): ReactNode {
+  const frame = useRef<ViewRef>(null);
+  const reveal = useContext(Reveal);
+  useEffect(() => {
+    if (error && frame.current) {
+      reveal(frame.current);
+    }
+  }, [error, reveal]);
   return (
-    <Stack gap={1}>
+    <View ref={frame} collapsable={false} style={styles.frame}>
       <Text ink="muted" aria-hidden>
         {label}
       </Text>
@@ -27,7 +35,7 @@ export function FieldFrame({
           {hint}
         </Text>
       ) : null}
-    </Stack>
+    </View>
   );
 }
 
@@ -44,3 +52,7 @@ export const box = {
   faulty: {borderColor: colors.tones.bad.ink},
   text: {fontSize: fontSize.medium, color: colors.text},
 };
+
+const styles = StyleSheet.create({
+  frame: {gap: space(1)},
+});
