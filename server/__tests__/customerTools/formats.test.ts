@@ -77,6 +77,24 @@ Printed by Sam`,
   expect(reasons(result.notes)).toEqual([expect.stringMatching(/^Row 8: .*"ask Sam".*"none"/)]);
 });
 
+test('a date is taken in any spelling that can mean only one day', async () => {
+  const dates = [
+    '2026-06-30',
+    '30/06/2026',
+    '6/30/2026 9:00',
+    '30.6.2026',
+    '30-Jun-2026',
+    '"June 30, 2026"',
+    '2026年6月30日',
+    '2026-06-30T11:00:00+02:00',
+  ];
+  const file = ['Name,Next follow-up', ...dates.map((date, n) => `Lead ${n},${date}`)].join('\n');
+  const {sample} = await preview(await someone(), file);
+  expect(sample.map(one => one.nextFollowUpAt)).toEqual(
+    dates.map(() => '2026-06-30T09:00:00.000Z'),
+  );
+});
+
 test('a workbook is read from every sheet with headings, with its numbers and dates whole', async () => {
   const next = {value: new Date('2026-06-30T14:10Z'), type: Date, format: 'dd/mm/yyyy hh:mm'};
   const bytes = await workbook({

@@ -22,6 +22,10 @@ const HAN = /[\u4e00-\u9fff]/;
 const HAN_NAME = /^[\u4e00-\u9fff]{2,4}$/;
 const LATIN_NAME =
   /^\p{Lu}[\p{L}'’.-]*(?: (?:\p{Lu}[\p{L}'’.-]*|van|von|der|de|da|di|la|del|bin|al)){1,4}$/u;
+/** A pin or a house before an address is read as one character. */
+const ICON = /^[A-Za-z(0] /;
+/** Many typefaces draw a capital I as a small L. */
+const MISREAD_INITIAL = /^(\p{Lu}\p{L}+ )l(?=[^aeiou]\p{Ll}+$)/u;
 const DEGREES = /(?:,? (?:Ph\.?D|MBA|CPA|CFA|M\.?D|MSc|BSc|Esq|PMP|DDS)\.?)+$/;
 
 const lettersOf = (text: string): string =>
@@ -50,14 +54,25 @@ function tidy(lines: readonly CardLine[]): CardLine[] {
       .normalize('NFKC')
       .split(/ [|•·«»] /)
       .map(part => part.replace(/\s+/g, ' ').replace(/^[^\p{L}\d+(#]+|[^\p{L}\d.)]+$/gu, ''))
+      .map(part => part.replace(MISREAD_INITIAL, '$1I'))
       .flatMap(nameAndTitle)
       .map(part => ({text: part.replace(/([\u4e00-\u9fff]) (?=[\u4e00-\u9fff])/g, '$1'), height}))
       .filter(line => line.text.length > 1),
   );
 }
 
-function isAddress({text}: CardLine): boolean {
-  return ADDRESS_LABEL.test(text) || POSTCODE.test(text) || (STREET.test(text) && /\d/.test(text));
+const looksLikeAddress = (text = ''): boolean =>
+  ADDRESS_LABEL.test(text) || POSTCODE.test(text) || (STREET.test(text) && /\d/.test(text));
+
+/** A line that plainly is one, or that continues one: a numbered street before it, a town after. */
+function isAddress({text}: CardLine, index: number, lines: readonly CardLine[]): boolean {
+  const [before, after] = [lines[index - 1]?.text, lines[index + 1]?.text];
+  const numbered = /^\d+[a-z]? \p{Lu}|^\p{Lu}[\p{L}.-]+ \d+[a-z]?$|^\p{Lu}.* [A-Z]{1,2}\d/u.test(
+    text,
+  );
+  const town =
+    /^\p{Lu}\p{Ll}+$/u.test(text) && looksLikeAddress(before) && !POSTCODE.test(before ?? '');
+  return looksLikeAddress(text) || town || (numbered && [before, after].some(looksLikeAddress));
 }
 
 function best(lines: readonly CardLine[], score: (line: CardLine) => number): CardLine | undefined {
@@ -108,9 +123,11 @@ function identityIn(lines: readonly CardLine[], mailbox: string, domain: string)
     line => orgSigns(line) + size(line) + (HAN.test(line.text) && orgSigns(line) > 0 ? 6 : 0),
   );
 
-  // A title in words that are not listed usually stands right under the name.
-  const underName = name && lines[lines.indexOf(name) + 1];
-  const unlisted = underName && underName !== org && isHeadline(underName.text) ? underName : null;
+  // A title in words that are not listed stands close to the name, more often under it.
+  const at = name ? lines.indexOf(name) : NaN;
+  const unlisted = [1, -1, 2]
+    .map(step => lines[at + step])
+    .find(line => line && line !== org && isHeadline(line.text));
   return {
     name: name && inNameCase(name.text.replace(DEGREES, '')),
     org: org?.text,
@@ -134,10 +151,12 @@ export function readCard(recognised: readonly CardLine[]): CardFields | null {
   const words = lines.filter(
     ({text}) => !text.includes('@') && !websiteIn(text) && numbersIn(text).length === 0,
   );
-  const address = words.filter(isAddress).map(({text}) => text.replace(ADDRESS_LABEL, ''));
+  const address = words
+    .filter(isAddress)
+    .map(({text}) => text.replace(ADDRESS_LABEL, '').replace(ICON, ''));
   const fields = Object.entries({
     ...identityIn(
-      words.filter(line => !isAddress(line)),
+      words.filter((...line) => !isAddress(...line)),
       lettersOf(mailbox),
       lettersOf(host.split('.')[0] ?? ''),
     ),

@@ -1,3 +1,4 @@
+import moment from 'moment';
 import {date, email, instant, say, timeOfDay, wordedIn, type Text} from '@workplace/core';
 import {customerFields, MORNING, phoneKeyOf, type CustomerFields} from '@workplace/core/customers';
 import {instantAt, toIso} from '@workplace/core/time';
@@ -14,17 +15,42 @@ export interface Candidate {
 
 /** From twelve digits a spreadsheet shows 4.41235E+11, and saving that again leaves 441235000000. */
 const ROUNDED = /^[+-]?\d(?:[.,]\d+)?e\+?\d+$|^\d{6}0{6,}$/i;
-/** Only year first: 03/04/2026 is in March or in April, depending on who wrote it. */
-const WALL_CLOCK = /^(\d{4})[-/.年](\d\d?)[-/.月](\d\d?)日?(?:[ T](\d\d?:\d\d)(?::\d\d)?)?$/;
+const DATE_AND_TIME = /^(.{6,30}?)(?:[ T](\d\d?:\d\d)(?::\d\d)?)?$/;
+const DATE_FORMATS = [
+  'YYYY M D',
+  'D M YYYY',
+  'M D YYYY',
+  'D MMM YYYY',
+  'MMM D YYYY',
+  'D MMMM YYYY',
+  'MMMM D YYYY',
+];
 
+/** Null unless it can be read in just one way: 03/04/2026 is in March or April, by who wrote it. */
 function instantOf(text: string, zone: string): string | null {
-  const [, year, month = '', day = '', time = MORNING] = WALL_CLOCK.exec(text) ?? [];
-  const on = date.safeParse(`${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`).data;
+  const [, day = '', time = MORNING] = DATE_AND_TIME.exec(text) ?? [];
+  const words = day
+    .replace(/[-/., 年月日]+/g, ' ')
+    .replace(/\b0(?=\d\b)/g, '')
+    .trim();
+  const readings = new Set(
+    DATE_FORMATS.map(format => moment.utc(words, format, true))
+      .filter(reading => reading.isValid())
+      .map(reading => reading.format('YYYY-MM-DD')),
+  );
+  const on = readings.size === 1 && date.safeParse([...readings][0]).data;
   const at = timeOfDay.safeParse(time.padStart(5, '0')).data;
-  return on && at ? toIso(instantAt(on, at, zone)) : (instant.safeParse(text).data ?? null);
+  if (on && at) {
+    return toIso(instantAt(on, at, zone));
+  }
+  return instant.safeParse(text).success ? toIso(Date.parse(text)) : null;
 }
 
-const oneLine = (text = ''): string => text.normalize('NFC').replace(/\s+/g, ' ').trim();
+const oneLine = (text = ''): string =>
+  text
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 
 /** What an entry would be stored as, or the reason why it cannot be. */
 export function checkEntry(entry: Entry, {language, region, timeZone}: Actor): Candidate | string {
