@@ -13,7 +13,7 @@ import {readCustomerFile} from './file';
 import {Sifter, type ImportOptions} from './sifter';
 
 /** Rows in one write. Other requests, punches among them, get their turn between writes. */
-const BATCH = 25;
+const BATCH = 10;
 
 /** An import that is cut short keeps what it has written, and repeating it adds the rest. */
 export async function importCustomers(
