@@ -65,7 +65,13 @@ export async function scheduleExactly(notices: readonly LocalNotice[]): Promise<
     // The library throws on a time that has passed, as one may have while the user was being asked.
     if (at > Date.now() + 1000) {
       await notifee.createTriggerNotification(
-        {id, title, body, data: {link}, android: {channelId, pressAction: {id: 'default'}}},
+        {
+          id,
+          title,
+          body,
+          data: {link},
+          android: {channelId, smallIcon: 'ic_notification', pressAction: {id: 'default'}},
+        },
         {type: TriggerType.TIMESTAMP, timestamp: at, alarmManager},
       );
     }
