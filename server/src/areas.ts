@@ -15,6 +15,7 @@ import {media} from './media';
 import {notes} from './notes';
 import {objectives} from './objectives';
 import {reports} from './reports';
+import {sample} from './sample';
 import {talk} from './talk';
 import {tasks} from './tasks';
 
@@ -37,4 +38,5 @@ export const areas: readonly Area[] = [
   notes,
   learning,
   exportsArea,
+  sample,
 ];

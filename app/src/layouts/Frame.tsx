@@ -11,6 +11,7 @@ import {Text} from 'components/Text';
 import {isRefusal} from 'lib/failure';
 import {colors, COLUMN, radius, space} from 'theme';
 import {Header, type HeaderProps} from './Header';
+import {SampleMark} from './SampleMark';
 
 export interface FrameProps extends HeaderProps {
   /** What the screen shows. It gives pull to refresh, and the offline line when its data is old. */
@@ -47,6 +48,7 @@ export function Frame({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
       <Header title={title} actions={actions} />
+      <SampleMark />
       {offline && (
         <Stack row style={styles.offline}>
           <Icon name="cloud-off-outline" size={16} color={colors.tones.neutral.ink} />

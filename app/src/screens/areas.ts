@@ -11,6 +11,7 @@ import {notes} from './notes/navigators';
 import {objectives} from './objectives/navigators';
 import {reports} from './reports/navigators';
 import {rules} from './rules/navigators';
+import {sample} from './sample/navigators';
 import {settings} from './settings/navigators';
 import {statistics} from './statistics/navigators';
 import {talk} from './talk/navigators';
@@ -34,4 +35,5 @@ export const areas: readonly AppArea[] = [
   members,
   account,
   settings,
+  sample,
 ];

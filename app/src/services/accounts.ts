@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import type {InputOf, Language} from '@workplace/core';
+import type {InputOf, Language, ReplyOf} from '@workplace/core';
 import {accountsApi, type Me} from '@workplace/core/accounts';
 import {showLanguage} from 'locales';
 import {currentAccountKey, store} from 'store';
@@ -19,7 +19,13 @@ export async function chooseServer(serverUrl: string): Promise<void> {
 }
 
 export async function signIn(email: string, code: string): Promise<void> {
-  const {user, ...tokens} = await call(accountsApi.verify, {body: {email, code}});
+  await beginSession(await call(accountsApi.verify, {body: {email, code}}));
+}
+
+export async function beginSession({
+  user,
+  ...tokens
+}: ReplyOf<typeof accountsApi.verify>): Promise<void> {
   const serverUrl = store.getState().account.serverUrl ?? '';
   await saveCredentials({...tokens, serverUrl, accountKey: accountKeyFor(serverUrl, user.id)});
   store.dispatch(account.actions.userLoaded(user));

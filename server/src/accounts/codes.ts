@@ -5,6 +5,7 @@ import {DAY, HOUR, MINUTE} from '@workplace/core/time';
 import type {Context} from '../area';
 import {spend, type Allowance} from '../db/allowance';
 import {queueMail} from '../mail/queue';
+import {refuseSampleEmail} from '../sample/apart';
 import {digest} from './tokens';
 
 const CODE_LIFE_MIN = 10;
@@ -20,6 +21,7 @@ const BODY: Text = {
 
 /** Mails a new code, which replaces any earlier one. */
 export async function sendCode(context: Context, email: string, language: Language): Promise<void> {
+  refuseSampleEmail(email);
   if (context.settings.standIn) {
     return;
   }
@@ -66,6 +68,7 @@ function takeTry({db, signingKey}: Context, email: string, code: string): Promis
 
 /** Uses up the code, or refuses. A wrong guess is counted although the request fails. */
 export async function redeemCode(context: Context, email: string, code: string): Promise<void> {
+  refuseSampleEmail(email);
   const right = context.settings.standIn
     ? code === STAND_IN_CODE
     : await takeTry(context, email, code);

@@ -14,6 +14,7 @@ import type {Reader} from '../db/database';
 import {mapPage, paged} from '../db/paging';
 import {createOnce} from '../db/records';
 import type {Tables} from '../db/schema';
+import {keepApart} from '../sample/apart';
 import {announceMembers, changeMember, endMembership, enrol} from './membership';
 import {membershipsIn, showCompany} from './queries';
 
@@ -64,12 +65,13 @@ export const companies: Area = {
       return db.write(async tx => {
         const company = await tx.sql
           .selectFrom('companies')
-          .select('id')
+          .select(['id', 'createdBy'])
           .where('inviteCode', '=', body.inviteCode)
           .executeTakeFirst();
         if (!company) {
           throw companyRefusals.unknownInviteCode();
         }
+        await keepApart(tx, actor.email, company.createdBy);
         return showCompany(tx, company.id, await enrol(tx, company.id, actor.userId, 'member'));
       });
     });

@@ -12,6 +12,7 @@ import {objectives} from './objectives';
 import {punching} from './punching';
 import {reports} from './reports';
 import {rules} from './rules';
+import {sample} from './sample';
 import {settings} from './settings';
 import {statistics} from './statistics';
 import {talk} from './talk';
@@ -32,6 +33,7 @@ export const zh = {
   punching,
   reports,
   rules,
+  sample,
   settings,
   statistics,
   talk,

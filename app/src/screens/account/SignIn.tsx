@@ -15,6 +15,7 @@ import {ownServerUrl} from 'services/device/origin';
 import {store, useStore} from 'store';
 import {account} from 'store/account';
 import {LanguageButton} from './components/LanguageButton';
+import {SampleOffer} from './components/SampleOffer';
 
 interface Sent {
   email: string;
@@ -35,6 +36,7 @@ function EmailStep({onSent}: {onSent(sent: Sent): void}): ReactNode {
   });
   const below = (
     <>
+      <SampleOffer />
       {!ownServerUrl && (
         <Button
           kind="plain"
