@@ -5,7 +5,11 @@ const path = relative => fileURLToPath(new URL(relative, import.meta.url));
 
 // Our own code is bundled; libraries stay in node_modules, as the root package declares them.
 await build({
-  entryPoints: {workplace: path('src/cli.ts'), sample: path('src/learning/sample.mp3')},
+  entryPoints: {
+    workplace: path('src/cli.ts'),
+    fileWriter: path('src/exports/fileWriter.ts'),
+    sample: path('src/learning/sample.mp3'),
+  },
   loader: {'.mp3': 'copy'},
   outdir: path('../dist/server'),
   alias: {'@workplace/core': path('../core/src')},

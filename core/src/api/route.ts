@@ -14,6 +14,8 @@ export interface Route {
   body?: z.ZodType;
   /** Set where the body is a multipart form with one `file` of at most this many bytes. */
   uploadBytes?: number;
+  /** Set where a large company's reply may take longer than the app usually waits. */
+  slow?: true;
   reply: z.ZodType;
 }
 

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {dateRange} from '../api/range';
+import {refusals} from '../api/refusal';
 import {routes} from '../api/route';
 
 export const EXPORT_KINDS = ['punches', 'attendance', 'reports', 'customers'] as const;
@@ -20,7 +21,16 @@ export const exportsApi = routes({
     path: '/exports',
     access: 'user',
     summary: "Mail a file of what the caller may see to the caller's verified address",
+    slow: true,
     body: exportRequestSchema,
     reply: z.object({email: z.string()}),
+  },
+});
+
+export const exportRefusals = refusals({
+  exportTooLarge: {
+    status: 413,
+    en: 'That export is too large to mail. Choose fewer days, or Excel rather than CSV.',
+    zh: '导出文件过大，无法通过邮件发送。请缩短日期范围，或改用 Excel 格式。',
   },
 });

@@ -1,13 +1,15 @@
 import {say, type Text} from '@workplace/core';
-import {exportsApi, type ExportKind} from '@workplace/core/exports';
+import {exportRefusals, exportsApi, type ExportKind} from '@workplace/core/exports';
 import {HOUR} from '@workplace/core/time';
 import type {Area} from '../area';
 import {spend, type Allowance} from '../db/allowance';
 import {found} from '../db/records';
 import {queueMail} from '../mail/queue';
-import {writers} from './formats';
+import {attachmentsOf} from './attachments';
 
 const EXPORTS_PER_USER: Allowance = {limit: 30, perMs: HOUR};
+/** Encoded. Most mail servers take no more than 25 MB. */
+const MAX_MAIL_BYTES = 24_000_000;
 
 const TITLES: Record<ExportKind, Text> = {
   punches: {en: 'Punches', zh: '打卡记录'},
@@ -23,21 +25,29 @@ const BODY: Text = {
 
 export const exportsArea: Area = {
   routes(serve, context) {
+    // One at a time, so that memory is bounded however many are asked for.
+    let last: Promise<unknown> = Promise.resolve();
+    const inTurn = <Result>(work: () => Promise<Result>): Promise<Result> => {
+      const result = last.then(work);
+      last = result.catch(() => {}).then(() => {});
+      return result;
+    };
+
     serve(exportsApi.create, async ({actor, language, body: {kind, format, from, to}}) => {
       await context.db.write(tx => spend(tx, `exports:${actor.userId}`, EXPORTS_PER_USER));
       const exporter = found(context.areas.map(area => area.exporters?.[kind]).find(Boolean));
-      const sheets = await exporter(context, actor, {from, to});
-      const files = await writers[format](`${kind}-${from}-${to}`, sheets);
+      const attachments = await inTurn(async () =>
+        attachmentsOf(format, `${kind}-${from}-${to}`, await exporter(context, actor, {from, to})),
+      );
+      if (attachments.reduce((sum, {content}) => sum + content.length, 0) > MAX_MAIL_BYTES) {
+        throw exportRefusals.exportTooLarge();
+      }
       await context.db.write(tx =>
         queueMail(tx, {
           to: actor.email,
           subject: say(SUBJECT, language, {title: TITLES[kind][language], from, to}),
           text: BODY[language],
-          attachments: files.map(({filename, bytes}) => ({
-            filename,
-            content: bytes.toString('base64'),
-            encoding: 'base64',
-          })),
+          attachments,
         }),
       );
       return {email: actor.email};

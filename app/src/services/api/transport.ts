@@ -23,7 +23,10 @@ export async function exchange(
   {form, asBlob, accessToken}: Extras & {accessToken?: string} = {},
 ): Promise<unknown> {
   const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), form || asBlob ? FILE_TIMEOUT_MS : TIMEOUT_MS);
+  const timer = setTimeout(
+    () => abort.abort(),
+    form || asBlob || route.slow ? FILE_TIMEOUT_MS : TIMEOUT_MS,
+  );
   try {
     const response = await fetch(serverUrl + urlOf(route, input), {
       method: route.method,
