@@ -30,10 +30,16 @@ export const timeZone = z
   .string()
   .refine(isTimeZone, problem({en: 'Choose a known time zone.', zh: '请选择有效的时区。'}));
 
-/** Typed text that may be empty. PostgreSQL cannot store NUL, so neither database is given one. */
+const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+
+/**
+ * Typed text that may be empty. PostgreSQL cannot store NUL, so neither database is given one. Half
+ * an emoji, which a field's length limit can leave behind, is dropped.
+ */
 export const text = (max: number): z.ZodString =>
   z
     .string()
+    .overwrite(value => value.replace(SURROGATES, match => (match.length === 2 ? match : '')))
     .trim()
     .max(max)
     .refine(value => !value.includes('\0'));
