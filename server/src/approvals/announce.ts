@@ -1,6 +1,6 @@
 import {ATTENDANCE_TYPES} from '@workplace/core/approvals';
 import {peopleNamed} from '../accounts/users';
-import {adminIdsOf, membershipOf} from '../companies/queries';
+import {adminIdsOf, membersAmong} from '../companies/queries';
 import type {Transaction} from '../db/database';
 import {publish} from '../events/publish';
 import type {ApprovalRow} from './tables';
@@ -17,8 +17,7 @@ export async function announce(
   const toId = byId === row.applicantId ? row.approverId : row.applicantId;
   const {name} = (await peopleNamed(tx, [byId]))(byId);
   const admins = ATTENDANCE_TYPES.includes(type) ? await adminIdsOf(tx, row.companyId) : [];
-  const isStillHere = (await membershipOf(tx, toId))?.companyId === row.companyId;
-  await publish(tx, isStillHere ? [toId] : [], {
+  await publish(tx, await membersAmong(tx, row.companyId, [toId]), {
     type: 'approval.changed',
     id,
     notice: {kind: 'approval', text: wordsFor(news, type, name), link: `approvals/${id}`},

@@ -4,7 +4,7 @@ import type {Departure} from '../area';
 import {grantAbsence} from '../attendance/absences';
 import {enterPunch} from '../attendance/enteredPunches';
 import {holdMembers} from '../companies/membership';
-import {requireMembers} from '../companies/queries';
+import {membersAmong, requireMembers} from '../companies/queries';
 import type {Transaction} from '../db/database';
 import {publish} from '../events/publish';
 import {announce} from './announce';
@@ -93,7 +93,8 @@ export async function redirectRequest(
     return pending;
   }
   const row = await save(tx, id, {approverId});
-  await publish(tx, [pending.approverId], {type: 'approval.changed', id});
+  const relieved = await membersAmong(tx, actor.companyId, [pending.approverId]);
+  await publish(tx, relieved, {type: 'approval.changed', id});
   await announce(tx, row, 'pending', actor.userId);
   return row;
 }

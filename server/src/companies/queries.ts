@@ -29,6 +29,14 @@ export const adminIdsOf = (reader: Reader, companyId: string): Promise<string[]>
 export const reportsOf = (reader: Reader, userId: string): Promise<string[]> =>
   idsIn(current(reader).where('superiorId', '=', userId));
 
+/** Those of these users who are current members. A record can name someone who has since left. */
+export const membersAmong = async (
+  reader: Reader,
+  companyId: string,
+  userIds: readonly string[],
+): Promise<string[]> =>
+  userIds.length > 0 ? idsIn(membershipsIn(reader, companyId).where('userId', 'in', userIds)) : [];
+
 /** Refuses unless every one of these users is a current member. */
 export async function requireMembers(
   reader: Reader,
@@ -36,10 +44,7 @@ export async function requireMembers(
   userIds: readonly string[],
 ): Promise<void> {
   const wanted = [...new Set(userIds)];
-  const members =
-    companyId && wanted.length > 0
-      ? await idsIn(membershipsIn(reader, companyId).where('userId', 'in', wanted))
-      : [];
+  const members = companyId ? await membersAmong(reader, companyId, wanted) : [];
   if (members.length < wanted.length) {
     throw companyRefusals.notAMember();
   }

@@ -8,7 +8,7 @@ import {
   type ReportType,
 } from '@workplace/core/reports';
 import type {MemberActor} from '../accounts/actor';
-import {membershipsIn, requireMembers} from '../companies/queries';
+import {membersAmong, requireMembers} from '../companies/queries';
 import type {Transaction} from '../db/database';
 import {createOnce} from '../db/records';
 import {publish} from '../events/publish';
@@ -47,15 +47,8 @@ async function deliver(
     id,
     notice: {kind: 'report', text: fill(SENT[type], {name: actor.name}), link: `reports/${id}`},
   });
-  const stillHere = await membershipsIn(tx, actor.companyId)
-    .select('userId')
-    .where('userId', 'in', [actor.userId, ...before])
-    .execute();
-  await publish(
-    tx,
-    stillHere.map(row => row.userId),
-    {type: 'report.changed', id},
-  );
+  const stillHere = await membersAmong(tx, actor.companyId, [actor.userId, ...before]);
+  await publish(tx, stillHere, {type: 'report.changed', id});
 }
 
 async function create(

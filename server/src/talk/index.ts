@@ -5,7 +5,7 @@ import {DAY, toIso, toIsoOrNull} from '@workplace/core/time';
 import type {Actor} from '../accounts/actor';
 import {peopleNamed} from '../accounts/users';
 import type {Area} from '../area';
-import {requireMembers} from '../companies/queries';
+import {membersAmong, requireMembers} from '../companies/queries';
 import type {Reader} from '../db/database';
 import {mapPage, paged} from '../db/paging';
 import {createOnce, found} from '../db/records';
@@ -113,7 +113,8 @@ export const talk: Area = {
         }
         const heardAt = row.heardAt ?? Date.now();
         await tx.sql.updateTable('clips').set({heardAt}).where('id', '=', id).execute();
-        await publish(tx, [row.fromId, row.toId], {type: 'talk.changed', id});
+        const parties = await membersAmong(tx, row.companyId, [row.fromId, row.toId]);
+        await publish(tx, parties, {type: 'talk.changed', id});
         return {...row, heardAt};
       });
       return (await showing(db, [clip]))(clip);

@@ -1,4 +1,5 @@
 import {fill, type Text} from '@workplace/core';
+import {membersAmong} from '../companies/queries';
 import type {Transaction} from '../db/database';
 import {publish} from '../events/publish';
 import type {TaskRow} from './tables';
@@ -45,5 +46,5 @@ export async function announce(tx: Transaction, row: TaskRow, banner?: Banner): 
     });
   }
   const silent = parties.filter(userId => userId !== banner?.toId);
-  await publish(tx, silent, {type: 'task.changed', id});
+  await publish(tx, await membersAmong(tx, row.companyId, silent), {type: 'task.changed', id});
 }
