@@ -4,6 +4,7 @@ import {refusals} from '../api/refusal';
 import {routes} from '../api/route';
 
 export const MAX_MEDIA_BYTES = 10 * 1024 * 1024;
+export const MAX_MEGAPIXELS = 70;
 
 export type MediaKind = 'image' | 'audio';
 
@@ -33,6 +34,11 @@ export const mediaRefusals = refusals({
     status: 413,
     en: 'The file is too large. The limit is {megabytes} MB.',
     zh: '文件过大，上限为 {megabytes} MB。',
+  },
+  tooManyPixels: {
+    status: 413,
+    en: `The photo is too large. The limit is ${MAX_MEGAPIXELS} megapixels.`,
+    zh: `照片过大，上限为 ${MAX_MEGAPIXELS * 100} 万像素。`,
   },
   unsupportedMedia: {
     status: 400,

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {fileTypeFromBuffer} from 'file-type';
 import {refuse} from '@workplace/core';
-import {mediaApi, mediaRefusals} from '@workplace/core/media';
+import {MAX_MEGAPIXELS, mediaApi, mediaRefusals} from '@workplace/core/media';
 import {DAY} from '@workplace/core/time';
 import type {Actor} from '../accounts/actor';
 import type {Area, Context} from '../area';
@@ -9,6 +9,7 @@ import {spend, type Allowance} from '../db/allowance';
 import type {Reader} from '../db/database';
 import {found} from '../db/records';
 import {mediaUrlOf} from './hold';
+import {pixelsOf} from './pixels';
 import type {MediaRow} from './tables';
 
 /** By the extension that a file's own bytes suggest. Recorders wrap sound in video containers. */
@@ -41,6 +42,19 @@ async function maySee(context: Context, actor: Actor, media: MediaRow): Promise<
   return guard ? guard(context, actor, holderId) : false;
 }
 
+async function acceptedType(bytes: Buffer): Promise<string> {
+  const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
+  const mimeType = type && SERVED_AS[type.ext];
+  const pixels = mimeType?.startsWith('image/') ? pixelsOf(bytes, mimeType) : undefined;
+  if (!mimeType || pixels === 0) {
+    throw mediaRefusals.unsupportedMedia();
+  }
+  if (pixels && pixels > MAX_MEGAPIXELS * 1e6) {
+    throw mediaRefusals.tooManyPixels();
+  }
+  return mimeType;
+}
+
 /** Stores a file that no record holds yet, and returns its URL. Repeating an id stores it once. */
 export async function storeMedia(
   {db, files}: Context,
@@ -48,15 +62,14 @@ export async function storeMedia(
   bytes: Buffer,
   id: string = randomUUID(),
 ): Promise<string> {
-  const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
-  const mimeType = type && SERVED_AS[type.ext];
-  if (!mimeType) {
-    throw mediaRefusals.unsupportedMedia();
-  }
+  const mimeType = await acceptedType(bytes);
   const held = await db.write(async tx => {
     await tx.lock(id);
     const stored = await findMedia(tx, id);
-    if (stored && (stored.ownerId !== ownerId || stored.bytes !== bytes.length)) {
+    if (
+      stored &&
+      (stored.ownerId !== ownerId || stored.bytes !== bytes.length || stored.mimeType !== mimeType)
+    ) {
       throw refuse.idTaken();
     }
     if (stored?.holderId) {
