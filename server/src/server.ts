@@ -7,7 +7,7 @@ import type {Context} from './area';
 import {areas} from './areas';
 import {openDatabase} from './db/open';
 import {serveEvents} from './events/socket';
-import {answerErrors} from './http/errors';
+import {answerErrors, earlyErrors} from './http/errors';
 import {guard} from './http/guards';
 import {describeApi} from './http/openapi';
 import {makeServe} from './http/serve';
@@ -32,6 +32,7 @@ export async function startServer(settings: Settings, webDir?: string): Promise<
     logger: {level: settings.logLevel},
     // A request's URL can hold a search for a customer, so requests are not logged.
     logController: new LogController({disableRequestLogging: true}),
+    ...earlyErrors,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: 120 * SECOND,
     trustProxy: settings.trustedProxies ?? false,

@@ -1,8 +1,8 @@
-import {refuse, type Language} from '@workplace/core';
+import type {Language} from '@workplace/core';
 import type {Context} from '../area';
 import {prepared} from '../db/prepared';
 import type {Actor} from './actor';
-import {readAccessToken} from './tokens';
+import {LapsedSession, readAccessToken} from './tokens';
 
 const sessionUser = prepared((sql, args: {sessionId: string}) =>
   sql
@@ -25,7 +25,7 @@ export async function authenticate(
   const {sessionId} = await readAccessToken(signingKey, token);
   const [user] = await sessionUser(db, {sessionId});
   if (!user) {
-    throw refuse.signedOut();
+    throw new LapsedSession(sessionId);
   }
   return {...user, sessionId, language, timeZone: user.timeZone ?? 'UTC'};
 }

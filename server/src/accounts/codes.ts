@@ -6,12 +6,18 @@ import type {Context} from '../area';
 import {spend, type Allowance} from '../db/allowance';
 import {queueMail} from '../mail/queue';
 import {refuseSampleEmail} from '../sample/apart';
+import {countGuess, type GuessLimits} from './guesses';
 import {digest} from './tokens';
 
 const CODE_LIFE_MIN = 10;
 const TRIES_PER_CODE = 5;
 const CODES_PER_EMAIL: Allowance = {limit: 10, perMs: HOUR};
-const GUESSES_PER_EMAIL: Allowance = {limit: 50, perMs: DAY};
+/** No ceiling for an address, since one person could then keep a whole office from signing in. */
+const GUESSES: GuessLimits = {
+  name: 'guesses',
+  perGuesser: {limit: 50, perMs: DAY},
+  missesPerAddress: Infinity,
+};
 
 const SUBJECT: Text = {en: 'Your Workplace sign-in code', zh: '你的 Workplace 登录验证码'};
 const BODY: Text = {
@@ -44,7 +50,13 @@ export async function sendCode(context: Context, email: string, language: Langua
   });
 }
 
-function takeTry({db, signingKey}: Context, email: string, code: string): Promise<boolean> {
+interface Try {
+  email: string;
+  code: string;
+  address: string;
+}
+
+function takeTry({db, signingKey}: Context, {email, code, address}: Try): Promise<boolean> {
   return db.write(async tx => {
     const stored = await tx.sql
       .updateTable('signInCodes')
@@ -57,8 +69,8 @@ function takeTry({db, signingKey}: Context, email: string, code: string): Promis
     if (!stored) {
       return false;
     }
-    await spend(tx, `guesses:${email}`, GUESSES_PER_EMAIL);
     const right = stored.hash === digest(signingKey, email, code);
+    await countGuess(tx, GUESSES, {guesser: email, address, right});
     if (right) {
       await tx.sql.deleteFrom('signInCodes').where('email', '=', email).execute();
     }
@@ -67,11 +79,11 @@ function takeTry({db, signingKey}: Context, email: string, code: string): Promis
 }
 
 /** Uses up the code, or refuses. A wrong guess is counted although the request fails. */
-export async function redeemCode(context: Context, email: string, code: string): Promise<void> {
-  refuseSampleEmail(email);
+export async function redeemCode(context: Context, attempt: Try): Promise<void> {
+  refuseSampleEmail(attempt.email);
   const right = context.settings.standIn
-    ? code === STAND_IN_CODE
-    : await takeTry(context, email, code);
+    ? attempt.code === STAND_IN_CODE
+    : await takeTry(context, attempt);
   if (!right) {
     throw accountRefusals.wrongCode();
   }

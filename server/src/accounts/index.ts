@@ -20,8 +20,8 @@ export const accounts: Area = {
       return {standIn: settings.standIn};
     });
 
-    serve(accountsApi.verify, async ({body}) => {
-      await redeemCode(context, body.email, body.code);
+    serve(accountsApi.verify, async ({body, address}) => {
+      await redeemCode(context, {...body, address: address()});
       const userId = await db.write(tx => userIdFor(tx, body.email));
       return {...(await startSession(context, userId)), user: await readMe(db, userId)};
     });

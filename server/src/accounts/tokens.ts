@@ -1,7 +1,7 @@
 import {createHmac, randomBytes} from 'node:crypto';
-import {jwtVerify, SignJWT} from 'jose';
+import {errors, jwtVerify, SignJWT} from 'jose';
 import {LRUCache} from 'lru-cache';
-import {refuse} from '@workplace/core';
+import {Refusal, refuse} from '@workplace/core';
 import {MINUTE, SECOND} from '@workplace/core/time';
 import type {Database} from '../db/database';
 
@@ -10,6 +10,14 @@ const ACCESS_LIFE_MS = 15 * MINUTE;
 export interface Grant {
   sessionId: string;
   expiresAt: number;
+}
+
+/** Refuses a token that this server issued, but that has expired or was signed out. */
+export class LapsedSession extends Refusal {
+  constructor(readonly sessionId: string) {
+    const {status, code, text} = refuse.signedOut();
+    super(status, code, text);
+  }
 }
 
 export const randomToken = (): string => randomBytes(32).toString('base64url');
@@ -50,14 +58,18 @@ const checked = new LRUCache<string, Grant & {key: Uint8Array}>({max: 20_000});
 export async function readAccessToken(key: Uint8Array, token: string): Promise<Grant> {
   let grant = checked.get(token);
   if (grant?.key !== key) {
-    const {payload} = await jwtVerify(token, key, {algorithms: ['HS256']}).catch(() => {
-      throw refuse.signedOut();
-    });
+    const {payload} = await jwtVerify(token, key, {algorithms: ['HS256']}).catch(
+      (error: unknown) => {
+        throw error instanceof errors.JWTExpired
+          ? new LapsedSession(String(error.payload.sub))
+          : refuse.signedOut();
+      },
+    );
     grant = {key, sessionId: String(payload.sub), expiresAt: Number(payload.exp) * SECOND};
     checked.set(token, grant);
   }
   if (grant.expiresAt <= Date.now()) {
-    throw refuse.signedOut();
+    throw new LapsedSession(grant.sessionId);
   }
   return grant;
 }

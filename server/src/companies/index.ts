@@ -8,8 +8,8 @@ import {
   type Member,
 } from '@workplace/core/companies';
 import {HOUR, toIso} from '@workplace/core/time';
+import {countGuess, type GuessLimits} from '../accounts/guesses';
 import type {Area} from '../area';
-import {spend, type Allowance} from '../db/allowance';
 import type {Reader} from '../db/database';
 import {mapPage, paged} from '../db/paging';
 import {createOnce} from '../db/records';
@@ -20,7 +20,11 @@ import {membershipsIn, showCompany} from './queries';
 
 /** Without 0, O, 1, I and L, which are mistaken for one another. */
 const INVITE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
-const JOIN_TRIES: Allowance = {limit: 20, perMs: HOUR};
+const JOIN_TRIES: GuessLimits = {
+  name: 'join',
+  perGuesser: {limit: 20, perMs: HOUR},
+  missesPerAddress: 5000,
+};
 const MEMBERS_PER_PAGE = 1000;
 
 const newInviteCode = (): string =>
@@ -60,19 +64,22 @@ export const companies: Area = {
       ),
     );
 
-    serve(companiesApi.join, async ({actor, body}) => {
-      await db.write(tx => spend(tx, `join:${actor.userId}`, JOIN_TRIES));
-      return db.write(async tx => {
+    serve(companiesApi.join, async ({actor: {userId, email}, body, address}) => {
+      const invited = await db.write(async tx => {
         const company = await tx.sql
           .selectFrom('companies')
           .select(['id', 'createdBy'])
           .where('inviteCode', '=', body.inviteCode)
           .executeTakeFirst();
-        if (!company) {
-          throw companyRefusals.unknownInviteCode();
-        }
-        await keepApart(tx, actor.email, company.createdBy);
-        return showCompany(tx, company.id, await enrol(tx, company.id, actor.userId, 'member'));
+        await countGuess(tx, JOIN_TRIES, {guesser: userId, address: address(), right: !!company});
+        return company;
+      });
+      if (!invited) {
+        throw companyRefusals.unknownInviteCode();
+      }
+      return db.write(async tx => {
+        await keepApart(tx, email, invited.createdBy);
+        return showCompany(tx, invited.id, await enrol(tx, invited.id, userId, 'member'));
       });
     });
 

@@ -9,13 +9,14 @@ export interface Allowance {
 /**
  * Takes `amount` from a limit that holds across restarts and server processes, or refuses with 429.
  * It is spent only if the transaction commits, so count guesses in a write of their own.
+ * Returns how much is used.
  */
 export async function spend(
   tx: Transaction,
   name: string,
   {limit, perMs}: Allowance,
   amount = 1,
-): Promise<void> {
+): Promise<number> {
   const now = Date.now();
   await tx.sql
     .deleteFrom('allowances')
@@ -33,4 +34,5 @@ export async function spend(
   if (used > limit) {
     throw refuse.tooOften();
   }
+  return used;
 }

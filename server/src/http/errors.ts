@@ -1,6 +1,8 @@
-import type {FastifyError, FastifyInstance} from 'fastify';
+import {STATUS_CODES} from 'node:http';
+import type {FastifyError, FastifyInstance, FastifyServerOptions} from 'fastify';
 import type {z} from 'zod';
 import {languageOf, Refusal, refuse, type Text} from '@workplace/core';
+import {setCommonHeaders} from './guards';
 
 export class InvalidInput extends Error {
   readonly fields: Record<string, string>;
@@ -26,6 +28,33 @@ function refusalFor(error: FastifyError): Refusal | undefined {
   }
   return error.statusCode && error.statusCode < 500 ? refuse.unreadable() : undefined;
 }
+
+/** Fastify's options for requests that it turns away before any hook or route sees them. */
+export const earlyErrors = {
+  frameworkErrors(_, request, reply) {
+    const {status, code, text} = refuse.unreadable();
+    const message = text[languageOf(request.headers['accept-language'])];
+    setCommonHeaders(reply.raw);
+    reply.raw.writeHead(status, {'content-type': 'application/json; charset=utf-8'});
+    reply.raw.end(JSON.stringify({code, message}));
+  },
+  clientErrorHandler(error, socket) {
+    // A request that is too slow gets no answer, so that the app keeps it and tries again.
+    if (socket.writable && error.code?.startsWith('HPE_')) {
+      const {status, code, message} =
+        error.code === 'HPE_HEADER_OVERFLOW' ? refuse.tooLarge() : refuse.unreadable();
+      const body = JSON.stringify({code, message});
+      const head = [
+        `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+        'content-type: application/json',
+        `content-length: ${Buffer.byteLength(body)}`,
+        'connection: close',
+      ];
+      socket.write([...head, '', body].join('\r\n'));
+    }
+    socket.destroy();
+  },
+} satisfies FastifyServerOptions;
 
 /** Every failure leaves as `{code, message}`, in the caller's language. */
 export function answerErrors(app: FastifyInstance): void {

@@ -1,3 +1,4 @@
+import type {ServerResponse} from 'node:http';
 import rateLimit from '@fastify/rate-limit';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {refusals} from '@workplace/core';
@@ -19,16 +20,22 @@ const isLocal = (request: FastifyRequest): boolean =>
   LOOPBACK_NAMES.includes(request.hostname) &&
   !Object.keys(request.headers).some(name => FORWARDING_HEADER.test(name));
 
+/** On the raw reply, where the browser build's own policy can replace them. */
+export function setCommonHeaders(response: ServerResponse): void {
+  response
+    .setHeader(SERVER_TIME_HEADER, Date.now())
+    .setHeader('cache-control', 'no-store')
+    .setHeader('x-content-type-options', 'nosniff')
+    .setHeader('referrer-policy', 'no-referrer')
+    .setHeader('cross-origin-resource-policy', 'same-origin')
+    .setHeader('content-security-policy', "default-src 'none'; frame-ancestors 'none'; sandbox");
+}
+
 /** What holds for every request, whatever its route. */
 export async function guard(app: FastifyInstance, settings: Settings): Promise<void> {
   await app.register(rateLimit, {global: false, cache: 50_000});
   app.addHook('onRequest', (request, reply, next) => {
-    // On the raw reply, where the browser build's own policy can replace them.
-    reply.raw
-      .setHeader(SERVER_TIME_HEADER, Date.now())
-      .setHeader('cache-control', 'no-store')
-      .setHeader('x-content-type-options', 'nosniff')
-      .setHeader('content-security-policy', "default-src 'none'; frame-ancestors 'none'; sandbox");
+    setCommonHeaders(reply.raw);
     next(settings.standIn && !isLocal(request) ? localOnly() : undefined);
   });
 }

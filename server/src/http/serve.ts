@@ -3,17 +3,18 @@ import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import type {z} from 'zod';
 import {
   errorSchema,
-  languageOf,
   refuse,
   wordedIn,
   type Access,
   type Language,
   type ParsedOf,
+  type Refusal,
   type ReplyOf,
   type Route,
 } from '@workplace/core';
 import {mediaRefusals} from '@workplace/core/media';
 import type {Actor, MemberActor} from '../accounts/actor';
+import {addressOf, languageOfRequest, makeAdmit, type Authenticate} from './admission';
 import {InvalidInput} from './errors';
 
 export interface Upload {
@@ -30,6 +31,7 @@ type ActorFor<A extends Access> = A extends 'public'
 export type Call<R extends Route> = ParsedOf<R> & {
   actor: ActorFor<R['access']>;
   language: Language;
+  address(): string;
   file: R extends {uploadBytes: number} ? Upload : undefined;
   reply: FastifyReply;
 };
@@ -40,21 +42,20 @@ export type Serve = <R extends Route>(
   handle: (call: Call<R>) => Promise<ReplyOf<R>>,
 ) => void;
 
-type Authenticate = (token: string, language: Language) => Promise<Actor>;
+/** The longest list of the API has 10,000 ids. */
+const MAX_BODY_VALUES = 12_000;
 
-declare module 'fastify' {
-  interface FastifyRequest {
-    actor?: Actor;
+/** Wording a fault for each of a megabyte of tiny values would hold up every other request. */
+function requireModest(body: unknown): void {
+  const values = [body];
+  for (const value of values) {
+    const parts = typeof value === 'object' && value !== null ? Object.values(value) : [];
+    if (values.length + parts.length > MAX_BODY_VALUES) {
+      throw refuse.tooLarge();
+    }
+    values.push(...parts);
   }
 }
-
-/** Per minute. A phone that was offline delivers its queue, photos included, in one burst. */
-const REQUESTS_PER_ACCOUNT = 3000;
-/** Per minute, before sign-in. A whole office shares one address. */
-const REQUESTS_PER_ADDRESS = 6000;
-
-const languageOfRequest = (request: FastifyRequest): Language =>
-  languageOf(request.headers['accept-language']);
 
 function parse(schema: z.ZodType | undefined, value: unknown, language: Language): unknown {
   const result = schema?.safeParse(value ?? {}, wordedIn(language));
@@ -64,13 +65,23 @@ function parse(schema: z.ZodType | undefined, value: unknown, language: Language
   return result?.data;
 }
 
+/** Room for a form's boundaries and headers. */
+const FORM_BYTES = 64 * 1024;
+
 async function readUpload(request: FastifyRequest, limit: number): Promise<Upload> {
+  const tooLarge = (): Refusal => mediaRefusals.fileTooLarge({megabytes: limit / 1024 / 1024});
+  if (Number(request.headers['content-length']) > limit + FORM_BYTES) {
+    throw tooLarge();
+  }
   // The library's own error for a file that it cut short does not always fire, so it is not used.
-  const options = {limits: {fileSize: limit, files: 1, fields: 8}, throwFileSizeLimit: false};
+  const options = {
+    limits: {fileSize: limit, files: 1, fields: 8, fieldSize: 1024},
+    throwFileSizeLimit: false,
+  };
   const part = await request.file(options).catch(() => undefined);
   const bytes = await part?.toBuffer().catch(() => undefined);
   if (part?.file.truncated) {
-    throw mediaRefusals.fileTooLarge({megabytes: limit / 1024 / 1024});
+    throw tooLarge();
   }
   if (!part || !bytes) {
     throw mediaRefusals.noFile();
@@ -80,7 +91,6 @@ async function readUpload(request: FastifyRequest, limit: number): Promise<Uploa
 
 export async function makeServe(app: FastifyInstance, authenticate: Authenticate): Promise<Serve> {
   await app.register(multipart);
-  app.decorateRequest('actor');
   // Input is parsed in the handler, where the caller's language is known.
   app.setValidatorCompiler(() => () => true);
   // Parsing a reply drops whatever its schema does not name, so a stray column cannot leak.
@@ -89,26 +99,7 @@ export async function makeServe(app: FastifyInstance, authenticate: Authenticate
       data =>
         JSON.stringify(schema.parse(data)),
   );
-  const limitRate = app.rateLimit({
-    timeWindow: '1 minute',
-    max: request => (request.actor ? REQUESTS_PER_ACCOUNT : REQUESTS_PER_ADDRESS),
-    keyGenerator: request => request.actor?.userId ?? request.ip,
-    errorResponseBuilder: () => refuse.tooOften(),
-  });
-
-  async function admit(request: FastifyRequest, access: Access): Promise<void> {
-    if (access === 'public') {
-      return;
-    }
-    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-    request.actor = await authenticate(token, languageOfRequest(request));
-    if (access !== 'user' && !request.actor.companyId) {
-      throw refuse.noCompany();
-    }
-    if (access === 'admin' && request.actor.role !== 'admin') {
-      throw refuse.adminOnly();
-    }
-  }
+  const admit = makeAdmit(app, authenticate);
 
   return <R extends Route>(route: R, handle: (call: Call<R>) => Promise<ReplyOf<R>>) => {
     app.route({
@@ -124,9 +115,10 @@ export async function makeServe(app: FastifyInstance, authenticate: Authenticate
         ...(route.uploadBytes && {consumes: ['multipart/form-data']}),
         response: {200: route.reply, default: errorSchema},
       },
-      onRequest: [request => admit(request, route.access), limitRate],
+      onRequest: (request, reply) => admit(request, reply, route.access),
       handler: async (request, reply) => {
         const language = languageOfRequest(request);
+        requireModest(request.body);
         const call = {
           params: parse(route.params, request.params, language),
           query: parse(route.query, request.query, language),
@@ -134,6 +126,7 @@ export async function makeServe(app: FastifyInstance, authenticate: Authenticate
           file: route.uploadBytes ? await readUpload(request, route.uploadBytes) : undefined,
           actor: request.actor,
           language,
+          address: () => addressOf(request),
           reply,
         };
         return handle(call as unknown as Call<R>);

@@ -25,6 +25,7 @@ export function inProcess(context: Context, tx: Transaction): InProcess {
       const call = {
         actor,
         language: actor.language,
+        address: () => 'sample',
         params: route.params?.parse(params),
         query: route.query?.parse(query),
         body: route.body?.parse(body),
