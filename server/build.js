@@ -11,7 +11,7 @@ await build({
     sample: path('src/learning/sample.mp3'),
   },
   loader: {'.mp3': 'copy'},
-  outdir: path('../dist/server'),
+  outdir: process.argv[2] ?? path('../dist/server'),
   alias: {'@workplace/core': path('../core/src')},
   packages: 'external',
   platform: 'node',
