@@ -1,5 +1,5 @@
-import {customersApi, type Method} from '@workplace/core/customers';
-import {HOUR, MINUTE, toIso, toIsoOrNull} from '@workplace/core/time';
+import {customersApi, METHODS, type Method} from '@workplace/core/customers';
+import {addDays, HOUR, MINUTE, toIso, toIsoOrNull, weekdayOf} from '@workplace/core/time';
 import type {Who} from './cast';
 import type {Story} from './story';
 
@@ -19,19 +19,19 @@ const ACCOUNTS: readonly Account[] = [
   ['ann', ['Marcus Reid', '邓凯'], ['Greenleaf Cafés', '绿叶咖啡'], 11, -3],
   ['ann', ['Sofia Romano', '苏菲'], ['Northgate School', '北门学校'], 4, 0],
   ['ann', ['Henry Walsh', '冯海'], ['Walsh & Daughters Bakery', '冯记烘焙'], 6, 0],
-  ['ann', ['Amara Obi', '曹敏'], ['City Hospital Catering', '市立医院膳食部'], 2, 1],
-  ['ann', ['Leo Tanaka', '唐磊'], ['Blue Door Bistro', '蓝门小馆'], 3, 4],
-  ['ann', ['Ingrid Solberg', '宋颖'], ['Fjord Ferries', '远帆轮渡'], 5, 9],
+  ['ann', ['Amara Obi', '曹敏'], ['City Hospital Catering', '市立医院膳食部'], 1, 1],
+  ['ann', ['Leo Tanaka', '唐磊'], ['Blue Door Bistro', '蓝门小馆'], 1, 4],
+  ['ann', ['Ingrid Solberg', '宋颖'], ['Fjord Ferries', '远帆轮渡'], 2, 9],
   ['ann', ['Peter Novak', '彭涛'], ['Oldtown Brewery', '老城酿造'], 38, null],
   ['ann', ['Nadia Karim', '梁娜'], ['Summit Conference Centre', '云峰会议中心'], 52, null],
   ['ann', ['Owen Price', '潘伟'], ['Price Farm Shop', '潘家农场'], 12, null],
   ['maya', ['Helen Ashworth', '谢海伦'], ['Crown Restaurants', '皇冠餐饮'], 9, -2],
   ['maya', ['Rafael Costa', '任飞'], ['Airport Lounges', '空港贵宾服务'], 6, 0],
-  ['maya', ['Judith Stern', '石静'], ['Lakeside Care Homes', '湖畔养老院'], 3, 5],
+  ['maya', ['Judith Stern', '石静'], ['Lakeside Care Homes', '湖畔养老院'], 1, 5],
   ['maya', ['Colin Baird', '白科'], ['University Dining', '大学城餐饮中心'], 44, null],
   ['ben', ['Tessa Lind', '田甜'], ['Corner Deli', '街角熟食'], 8, -1],
   ['ben', ['Arjun Mehta', '孟军'], ['Spice Route', '香料之路'], 2, 3],
-  ['chloe', ['Bruno Keller', '柯斌'], ['Alpine Lodges', '高山民宿'], 5, 2],
+  ['chloe', ['Bruno Keller', '柯斌'], ['Alpine Lodges', '高山民宿'], 2, 2],
   ['chloe', ['Yara Saleh', '叶兰'], ['Garden Weddings', '花园婚礼'], 35, null],
 ];
 
@@ -74,22 +74,30 @@ const STEPS: readonly (readonly [number, Method, readonly Words[]])[] = [
     0,
     'message',
     [
-      ['Sent the quote. Wants to talk about volume prices.', '已发报价，对方想再谈批量价格。'],
+      ['Has our quote. Wants volume prices.', '已收到报价，对方想再谈批量价格。'],
       ['Liked the samples. Waiting for their budget.', '对样品满意，等待预算批复。'],
-      ['Ready for a trial order once delivery is agreed.', '确认配送安排后即可下试订单。'],
+      ['Ready for a trial order.', '确认配送安排后即可下试订单。'],
       ['Comparing us with one other supplier.', '正在与另一家供应商比价。'],
       ['Asked for a reference from a similar kitchen.', '希望提供同类客户案例。'],
     ],
   ],
 ];
 
+/** The date so many days from today, moved further off if that is a weekend. */
+function weekdayIn({today}: Story, days: number): string {
+  const date = addDays(today, days);
+  const weekday = weekdayOf(date);
+  return weekday <= 5 ? date : addDays(date, days > 0 ? 8 - weekday : 5 - weekday);
+}
+
 /** Today's follow-ups lie a little ahead, on the half hour, however late the visit is. */
-function nextTime({now, at}: Story, days: number, index: number): number {
+function nextTime(story: Story, days: number, index: number): number {
+  const {now, at} = story;
   const halfHour = 30 * MINUTE;
   const soon = Math.ceil(now / halfHour) * halfHour + (1 + (index % 2)) * HOUR;
   return days === 0
     ? Math.min(Math.max(soon, at(0, '10:00')), at(0, '23:59'))
-    : at(days, index % 2 ? '14:30' : '10:00');
+    : at(weekdayIn(story, days), index % 2 ? '14:30' : '10:00');
 }
 
 export async function addCustomers(story: Story): Promise<void> {
@@ -111,11 +119,11 @@ export async function addCustomers(story: Story): Promise<void> {
     });
     await story.db.sql
       .updateTable('customers')
-      .set({createdAt: at(-quietDays - 22, '10:00')})
+      .set({createdAt: at(-quietDays - 24, '10:00')})
       .where('id', '=', customerId)
       .execute();
     const contactAt = (before: number): number =>
-      at(-quietDays - before, '10:05') + index * 19 * MINUTE;
+      at(weekdayIn(story, -quietDays - before), '10:05') + index * 19 * MINUTE;
     for (const [step, [before, method, texts]] of STEPS.entries()) {
       const following = STEPS[step + 1];
       const due = following
@@ -126,7 +134,7 @@ export async function addCustomers(story: Story): Promise<void> {
       await as(owner, customersApi.log, {
         body: {
           customerId,
-          method,
+          method: following ? method : (METHODS[index % 3] ?? method),
           text: oneOf(texts),
           at: toIso(contactAt(before)),
           nextFollowUpAt: toIsoOrNull(due),

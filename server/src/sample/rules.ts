@@ -15,6 +15,7 @@ import {
   minutesOf,
   timeAt,
   weekdayOf,
+  weekRange,
 } from '@workplace/core/time';
 import type {Text} from '@workplace/core';
 import type {Actor} from '../accounts/actor';
@@ -48,6 +49,11 @@ export async function setRules(story: Story): Promise<string[]> {
   );
   const holiday = weekdays.splice(-9, 1);
   const dates = [
+    {
+      date: addDays(weekRange(today).from, 28),
+      kind: 'holiday' as const,
+      name: say('Company outing', '公司团建'),
+    },
     ...holiday.map(date => ({
       date,
       kind: 'holiday' as const,
