@@ -1,17 +1,24 @@
+import moment from 'moment';
+import type {Language, Text} from '@workplace/core';
 import {formatAmount, type Approval} from '@workplace/core/approvals';
 import type {Reminder} from '@workplace/core/home';
+import {wallClock} from '@workplace/core/time';
 import type {MemberActor} from '../accounts/actor';
 import type {Reader} from '../db/database';
 import {toApprove, withoutApprover, type Approvals} from './queries';
 import {presenterFor} from './show';
 import type {ApprovalRow} from './tables';
-import {momentText, wordsFor} from './words';
+import {wordsFor} from './words';
 
 const MOST_REMINDERS = 500;
+const MOMENT_FORMAT: Text = {en: 'D MMM HH:mm', zh: 'M月D日 HH:mm'};
 
-function summaryOf({startAt, endAt, amount, fields, timeZone}: Approval): string {
+function summaryOf(
+  {startAt, endAt, amount, fields, timeZone}: Approval,
+  language: Language,
+): string {
   const times = [startAt, endAt, fields.at].flatMap(at =>
-    at ? [momentText(Date.parse(at), timeZone)] : [],
+    at ? [moment.utc(wallClock(Date.parse(at), timeZone)).format(MOMENT_FORMAT[language])] : [],
   );
   return [times.join(' – '), amount && formatAmount(amount), fields.item || fields.reason]
     .filter(Boolean)
@@ -38,7 +45,7 @@ export async function approvalReminders(reader: Reader, actor: MemberActor): Pro
       refId: id,
       fireAt: approval.createdAt,
       title: words[actor.language],
-      detail: summaryOf(approval),
+      detail: summaryOf(approval, actor.language),
       link: `approvals/${id}`,
     };
   });

@@ -5,10 +5,11 @@ export const objectives = {
   edit: '编辑目标',
   remove: '删除目标',
   removeHint: '“{{title}}”及其关键结果和进展记录将被永久删除。',
-  empty: '{{period}} 还没有目标',
+  empty: '{{period}}还没有目标',
   emptyHint: '点击 + 设定你在该季度想达成的目标。',
   visibility: '公司全体成员可见。',
   period: '季度',
+  quarter: '{{year}}年第{{quarter}}季度',
   progress: '进度',
   keyResult: {
     one: '关键结果',

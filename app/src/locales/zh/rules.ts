@@ -176,6 +176,8 @@ export const rules = {
   import: {
     start: '导入 .ics 文件',
     title: '导入日历',
+    noFile: '从 .ics 文件导入节假日和补班日',
+    choose: '选择文件',
     hint: '请逐项核对。点按导入后才会保存，日历中已有的相同日期将被替换。',
     repeats: '重复日程只列出 {{from}} 年和 {{to}} 年，之后的年份请再次导入。',
     cancelled_other: '已略过 {{count}} 个已取消的日程。',

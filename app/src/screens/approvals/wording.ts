@@ -27,7 +27,7 @@ export const nameOf = ({name, hasLeft}: Approval['approver']): string =>
 /** The few words that tell one request from another of its type. */
 export function gistOf({amount, fields}: Approval): string {
   const {kind, destination, item, quantity, reason} = fields;
-  const goods = item && quantity && quantity > 1 ? `${item} × ${quantity}` : item;
+  const goods = item && quantity && quantity > 1 ? `${item} ×\u00a0${quantity}` : item;
   const what = kind ? t(`punching.kinds.${kind}`) : destination || goods || reason;
   return [amount && formatAmount(amount), what].filter(Boolean).join(' · ');
 }

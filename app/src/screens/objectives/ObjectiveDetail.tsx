@@ -14,6 +14,7 @@ import {useMe} from 'store';
 import {KeyResultCard} from './components/KeyResultCard';
 import {KeyResultSheet} from './components/KeyResultSheet';
 import {ObjectiveSheet} from './components/ObjectiveSheet';
+import {formatQuarter} from './formatQuarter';
 
 export function ObjectiveDetail({route}: ScreenProps<'Objective'>): ReactNode {
   const {t} = useTranslation();
@@ -53,7 +54,7 @@ export function ObjectiveDetail({route}: ScreenProps<'Objective'>): ReactNode {
         <Text role="heading" bold size="title" selectable>
           {title}
         </Text>
-        <Text ink="accent">{`${owner.name} · ${period}`}</Text>
+        <Text ink="accent">{`${owner.name} · ${formatQuarter(period)}`}</Text>
         <ProgressBar percent={wholePercent(progress)} />
       </Card>
       {keyResults.length === 0 ? (

@@ -13,6 +13,7 @@ import {useZone} from 'store';
 import {space} from 'theme';
 import {ObjectiveSheet} from './components/ObjectiveSheet';
 import {QuarterSwitcher} from './components/QuarterSwitcher';
+import {formatQuarter} from './formatQuarter';
 
 export function ObjectiveList(): ReactNode {
   const {t} = useTranslation();
@@ -33,7 +34,7 @@ export function ObjectiveList(): ReactNode {
       keyOf={objective => objective.id}
       empty={{
         icon: 'bullseye-arrow',
-        title: t('objectives.empty', {period}),
+        title: t('objectives.empty', {period: formatQuarter(period)}),
         hint: t('objectives.emptyHint'),
       }}
       renderItem={({id, title, owner, progress}) => (

@@ -15,11 +15,15 @@ import {formatPeriod} from './formatPeriod';
 export function ReportList(): ReactNode {
   const {t} = useTranslation();
   const screens = useScreens();
-  const {role} = useMe();
+  const {role, isSuperior} = useMe();
   const today = useReportDate();
-  const [box, setBox] = useState<ReportBox>('sent');
+  const [box, setBox] = useState<ReportBox>(isSuperior ? 'received' : 'sent');
   const [exporting, setExporting] = useState(false);
   const received = box === 'received';
+  const add = (): void => {
+    setBox('sent');
+    screens.navigate('WriteReport');
+  };
   return (
     <ListScreen
       {...useReports(box)}
@@ -38,7 +42,7 @@ export function ReportList(): ReactNode {
           onChange={setBox}
         />
       }
-      add={{label: t('reports.new'), onPress: () => screens.navigate('WriteReport')}}
+      add={{label: t('reports.new'), onPress: add}}
       keyOf={report => report.id}
       empty={{
         icon: 'file-document-outline',

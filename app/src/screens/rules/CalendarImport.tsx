@@ -10,7 +10,7 @@ import {Text} from 'components/Text';
 import {ListScreen} from 'layouts/ListScreen';
 import {Screen} from 'layouts/Screen';
 import {isRefusal} from 'lib/failure';
-import type {ScreenProps} from 'lib/navigation';
+import {useScreens, type ScreenProps} from 'lib/navigation';
 import {showToast} from 'lib/toast';
 import {useAction} from 'lib/useAction';
 import {chooseCalendarFile, setDates, useCalendarPreview} from 'services/rules';
@@ -31,9 +31,15 @@ function Remarks({repeatsOver, cancelledCount, unusable}: CalendarPreview): Reac
   );
 }
 
-export function CalendarImport({route, navigation}: ScreenProps<'CalendarImport'>): ReactNode {
+interface Props {
+  ruleId: string;
+  file: string;
+  onChoose(): void;
+}
+
+function Entries({ruleId, file, onChoose}: Props): ReactNode {
   const {t} = useTranslation();
-  const {ruleId, file} = route.params;
+  const screens = useScreens();
   const query = useCalendarPreview(ruleId, file);
   const [choices, setChoices] = useState<Record<number, Pick<ImportEntry, 'kind'>>>({});
   const entries = query.data?.entries.map((entry, index) => ({...entry, ...choices[index], index}));
@@ -43,13 +49,9 @@ export function CalendarImport({route, navigation}: ScreenProps<'CalendarImport'
   const saving = useAction(async () => {
     await setDates(ruleId, dates);
     showToast(t('rules.import.done', {count: dates.length}));
-    navigation.goBack();
+    screens.goBack();
   });
-  const choosing = useAction(async () => {
-    const other = await chooseCalendarFile();
-    return other && navigation.setParams({file: other});
-  });
-  const another = {label: t('rules.import.another'), onPress: choosing.run};
+  const another = {label: t('rules.import.another'), onPress: onChoose};
   const leaveAllOut = (): void =>
     setChoices(Object.fromEntries((entries ?? []).map(({index}) => [index, {kind: null}])));
 
@@ -116,6 +118,26 @@ export function CalendarImport({route, navigation}: ScreenProps<'CalendarImport'
         )
       }
     />
+  );
+}
+
+export function CalendarImport({route, navigation}: ScreenProps<'CalendarImport'>): ReactNode {
+  const {t} = useTranslation();
+  const {ruleId, file} = route.params;
+  const choosing = useAction(async () => {
+    const other = await chooseCalendarFile();
+    return other && navigation.setParams({file: other});
+  });
+  return file ? (
+    <Entries key={file} ruleId={ruleId} file={file} onChoose={choosing.run} />
+  ) : (
+    <Screen title={t('rules.import.title')}>
+      <EmptyState
+        icon="calendar-import"
+        title={t('rules.import.noFile')}
+        action={{label: t('rules.import.choose'), onPress: choosing.run}}
+      />
+    </Screen>
   );
 }
 

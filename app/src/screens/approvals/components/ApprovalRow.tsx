@@ -18,6 +18,8 @@ export function ApprovalRow({approval}: {approval: Approval}): ReactNode {
   const {id, applicant, approver, state, createdAt} = approval;
   const isOwn = applicant.id === me.id;
   const isStuck = state === 'pending' && approver.hasLeft;
+  // A whole list of these would each say Pending.
+  const isMineToDecide = state === 'pending' && approver.id === me.id;
   return (
     <Row
       icon={isOwn ? TYPE_ICONS[approval.type] : undefined}
@@ -25,7 +27,7 @@ export function ApprovalRow({approval}: {approval: Approval}): ReactNode {
       title={isOwn ? titleOf(approval) : applicant.name}
       detail={isOwn ? gistOf(approval) : `${titleOf(approval)} · ${gistOf(approval)}`}
       date={timeOf(approval) ?? formatMoment(createdAt, zone)}
-      trailing={<StateChip state={state} />}
+      trailing={!isMineToDecide && <StateChip state={state} />}
       onPress={() => screens.navigate('Approval', {id})}>
       {approver.id !== me.id && (
         <Text size="small" ink={isStuck ? 'bad' : 'muted'} numberOfLines={1}>

@@ -43,21 +43,23 @@ export function BlockCard({block, place, count, field, onMove, onRemove}: Props)
           )}
         </FieldFrame>
       )}
-      <Stack row gap={0} style={styles.tools}>
-        <IconButton
-          icon="arrow-up"
-          label={t('notes.moveUp', {name})}
-          disabled={place === 1}
-          onPress={() => onMove(-1)}
-        />
-        <IconButton
-          icon="arrow-down"
-          label={t('notes.moveDown', {name})}
-          disabled={place === count}
-          onPress={() => onMove(1)}
-        />
-        <IconButton icon="close" label={t('notes.remove', {name})} onPress={onRemove} />
-      </Stack>
+      {(count > 1 || block.kind !== 'text') && (
+        <Stack row gap={0} style={styles.tools}>
+          <IconButton
+            icon="arrow-up"
+            label={t('notes.moveUp', {name})}
+            disabled={place === 1}
+            onPress={() => onMove(-1)}
+          />
+          <IconButton
+            icon="arrow-down"
+            label={t('notes.moveDown', {name})}
+            disabled={place === count}
+            onPress={() => onMove(1)}
+          />
+          <IconButton icon="close" label={t('notes.remove', {name})} onPress={onRemove} />
+        </Stack>
+      )}
     </Card>
   );
 }

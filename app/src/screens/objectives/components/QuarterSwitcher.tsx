@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {addQuarters} from '@workplace/core/objectives';
 import {PeriodSwitcher} from 'components/PeriodSwitcher';
+import {formatQuarter} from '../formatQuarter';
 
 interface Props {
   value: string;
@@ -8,5 +9,10 @@ interface Props {
 }
 
 export function QuarterSwitcher({value, onChange}: Props): ReactNode {
-  return <PeriodSwitcher label={value} onStep={step => onChange(addQuarters(value, step))} />;
+  return (
+    <PeriodSwitcher
+      label={formatQuarter(value)}
+      onStep={step => onChange(addQuarters(value, step))}
+    />
+  );
 }

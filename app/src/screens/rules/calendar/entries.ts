@@ -8,7 +8,7 @@ export interface ShownEntry extends CalendarEntry {
 }
 
 export const KIND_LOOKS: Record<CalendarEntry['kind'], {tone: Tone; icon: IconName}> = {
-  holiday: {tone: 'good', icon: 'palm-tree'},
+  holiday: {tone: 'good', icon: 'flag-outline'},
   workday: {tone: 'warn', icon: 'briefcase-outline'},
 };
 

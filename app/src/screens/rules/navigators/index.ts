@@ -15,7 +15,7 @@ declare module 'lib/navigation' {
     ChangeRule: {ruleId: string; versionId?: string};
     RuleCalendar: {ruleId: string};
     /** `file` is a kept file's name. */
-    CalendarImport: {ruleId: string; file: string};
+    CalendarImport: {ruleId: string; file?: string};
   }
 }
 
