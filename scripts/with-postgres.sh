@@ -22,4 +22,6 @@ trap 'postgres_tool pg_ctl stop -m immediate; rm -rf "$folder"' EXIT
 
 postgres_tool initdb -U postgres -A trust -E UTF8 --no-locale --no-sync
 postgres_tool pg_ctl start -w -l "$folder/log" -o "-h 127.0.0.1 -p $port -k $folder -c max_connections=300"
+# For tests that restart it.
+export TEST_PG_CTL="${owner[*]-} $bin/pg_ctl -D $folder/data -l $folder/log"
 TEST_DATABASE_URL="postgres://postgres@127.0.0.1:$port/postgres" "$@"
