@@ -1,5 +1,7 @@
-import {HOUR} from '@workplace/core/time';
+import {Refusal} from '@workplace/core';
+import {HOUR, MINUTE} from '@workplace/core/time';
 import type {Context} from './area';
+import {spend} from './db/allowance';
 
 export interface Worker {
   /** Runs the work now, or again once the current run ends. */
@@ -7,8 +9,15 @@ export interface Worker {
   stop(): Promise<void>;
 }
 
-/** Runs `work` at once and then every `everyMs`, one run at a time, logging what it throws. */
-export function repeat(context: Context, everyMs: number, work: () => Promise<void>): Worker {
+/**
+ * Runs `work` at once and then every `everyMs`, one run at a time, logging what it throws.
+ * Long work asks `isStopped` between its steps.
+ */
+export function repeat(
+  context: Context,
+  everyMs: number,
+  work: (isStopped: () => boolean) => Promise<void>,
+): Worker {
   let running = Promise.resolve();
   let waiting = false;
   let stopped = false;
@@ -20,9 +29,10 @@ export function repeat(context: Context, everyMs: number, work: () => Promise<vo
     running = running
       .then(() => {
         waiting = false;
-        return work();
+        return stopped ? undefined : work(() => stopped);
       })
-      .catch((error: unknown) => context.log.error(error, 'Background work failed'));
+      // Only the stack: a database error's other fields can quote the row.
+      .catch((error: Error) => context.log.error(`Background work failed: ${error.stack}`));
   };
   const timer = setInterval(wake, everyMs);
   wake();
@@ -36,10 +46,27 @@ export function repeat(context: Context, everyMs: number, work: () => Promise<vo
   };
 }
 
+/** True for the first of all server processes to ask in each hour. */
+function takeTurn({db}: Context): Promise<boolean> {
+  return db
+    .write(tx => spend(tx, 'cleanUp', {limit: 1, perMs: HOUR}))
+    .then(
+      () => true,
+      (error: unknown) => (error instanceof Refusal ? false : Promise.reject(error)),
+    );
+}
+
 export function startJobs(context: Context): Worker {
-  return repeat(context, HOUR, async () => {
+  return repeat(context, 5 * MINUTE, async isStopped => {
+    if (!(await takeTurn(context))) {
+      return;
+    }
     for (const area of context.areas) {
-      await area.cleanUp?.(context);
+      if (!isStopped()) {
+        await area
+          .cleanUp?.(context)
+          .catch((error: Error) => context.log.error(`A clean-up failed: ${error.stack}`));
+      }
     }
   });
 }

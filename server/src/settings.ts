@@ -15,12 +15,23 @@ const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(8080),
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: urlOf(/^postgres(ql)?$/, 'postgres://user:password@host/database').optional(),
+  S3_URL: urlOf(/^https?$/, 'https://files.example.com/bucket').optional(),
+  S3_ACCESS_KEY: z.string().default(''),
+  S3_SECRET_KEY: z.string().default(''),
+  S3_REGION: z.string().default('us-east-1'),
   SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
   MAIL_FROM: z.string().includes('@').default('Workplace <workplace@localhost>'),
   TRUSTED_PROXIES: z.string().optional(),
   LEARNING_EDITORS: emailList.default([]),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
 });
+
+export interface Bucket {
+  url: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+  region: string;
+}
 
 export interface Settings {
   /** `workplace local`: any email signs in with 000000, from this machine only. */
@@ -29,6 +40,7 @@ export interface Settings {
   port: number;
   dataDir: string;
   databaseUrl?: string;
+  bucket?: Bucket;
   smtpUrl?: string;
   mailFrom: string;
   trustedProxies?: string;
@@ -46,12 +58,23 @@ export function readSettings(standIn: boolean, environment: NodeJS.ProcessEnv): 
     const faults = error.issues.map(issue => `  ${String(issue.path[0])}: ${issue.message}`);
     throw new SetupError(['These settings are not valid:', ...faults].join('\n'));
   }
+  if (env.S3_URL && !(env.S3_ACCESS_KEY && env.S3_SECRET_KEY)) {
+    throw new SetupError('S3_URL needs S3_ACCESS_KEY and S3_SECRET_KEY.');
+  }
   return {
     standIn,
     host: standIn ? '127.0.0.1' : env.HOST,
     port: env.PORT,
     dataDir: path.resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,
+    bucket: env.S3_URL
+      ? {
+          url: env.S3_URL.replace(/\/$/, ''),
+          accessKeyId: env.S3_ACCESS_KEY,
+          secretAccessKey: env.S3_SECRET_KEY,
+          region: env.S3_REGION,
+        }
+      : undefined,
     // Nobody's address is verified on the stand-in, so it never sends real mail.
     smtpUrl: standIn ? undefined : env.SMTP_URL,
     mailFrom: env.MAIL_FROM,

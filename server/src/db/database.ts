@@ -10,7 +10,8 @@ export interface Reader {
 }
 
 export type Channel = 'events' | 'mail';
-export type Listener = (channel: Channel, payload: string) => void;
+/** `missed` comes after a time in which this process could not hear signals. */
+export type Listener = (channel: Channel | 'missed', payload: string) => void;
 
 export interface Transaction extends Reader {
   /**

@@ -1,36 +1,83 @@
 import type {FastifyBaseLogger} from 'fastify';
 import {Kysely, PostgresDialect, sql} from 'kysely';
-import {SECOND} from '@workplace/core/time';
+import type {Client} from 'pg';
+import {MINUTE, SECOND} from '@workplace/core/time';
 import type {Channel, Database, Listener, Sql} from './database';
 
-export async function openPostgres(url: string, log: FastifyBaseLogger): Promise<Database> {
+export type Log = Pick<FastifyBaseLogger, 'warn'>;
+
+const PATIENCE_MS = 10 * SECOND;
+const CHECK_EVERY_MS = 2 * SECOND;
+
+/** Keeps one connection listening, and resolves to what ends it. */
+async function subscribe(
+  newClient: () => Client,
+  tell: Listener,
+  lost: (error: Error) => void,
+): Promise<() => Promise<void>> {
+  let client: Client | undefined;
+  let checking: Promise<void> | undefined;
+
+  async function listen(): Promise<void> {
+    client = newClient().on('error', lost);
+    client.on('notification', ({channel, payload = ''}) => tell(channel as Channel, payload));
+    await client.connect();
+    await client.query('LISTEN events; LISTEN mail');
+  }
+
+  function drop(): void {
+    // Not awaited: a peer that has vanished never says goodbye.
+    client?.end().catch(lost);
+    client = undefined;
+  }
+
+  // A connection that only listens would never notice that the network has dropped it.
+  async function check(): Promise<void> {
+    try {
+      await (client?.query('select 1') ?? listen().then(() => tell('missed', '')));
+    } catch (error) {
+      lost(error as Error);
+      drop();
+    }
+    checking = undefined;
+  }
+
+  await listen().catch((error: unknown) => {
+    drop();
+    throw error;
+  });
+  const timer = setInterval(() => (checking ??= check()), CHECK_EVERY_MS);
+  return async () => {
+    clearInterval(timer);
+    await checking;
+    await client?.end();
+  };
+}
+
+export async function openPostgres(url: string, log: Log): Promise<Database> {
   const {default: pg} = await import('pg');
   // Instants, counts and sums all fit a double; left alone they would arrive as strings.
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
   pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const config = {connectionString: url, connectionTimeoutMillis: 10 * SECOND};
+  const config = {
+    connectionString: url,
+    connectionTimeoutMillis: PATIENCE_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: PATIENCE_MS,
+    // Frees the locks of a server whose machine died in the middle of a write.
+    idle_in_transaction_session_timeout: MINUTE,
+  };
   const lost = (error: Error): void => log.warn(`Lost a database connection: ${error.message}`);
+  const listeners: Listener[] = [];
+  const unsubscribe = await subscribe(
+    () => new pg.Client({...config, query_timeout: PATIENCE_MS}),
+    (channel, payload) => listeners.forEach(listener => listener(channel, payload)),
+    lost,
+  );
   const pool = new pg.Pool(config).on('error', () => {});
   pool.on('connect', client => client.on('error', lost));
   const db: Sql = new Kysely({dialect: new PostgresDialect({pool})});
-  const listeners: Listener[] = [];
-  let subscriber: InstanceType<typeof pg.Client>;
-  let retry: NodeJS.Timeout | undefined;
 
-  async function subscribe(): Promise<void> {
-    subscriber = new pg.Client(config);
-    subscriber.on('error', lost).once('end', () => {
-      retry = setTimeout(() => subscribe().catch(lost), SECOND);
-    });
-    subscriber.on('notification', ({channel, payload = ''}) =>
-      listeners.forEach(listener => listener(channel as Channel, payload)),
-    );
-    await subscriber.connect();
-    await subscriber.query('LISTEN events; LISTEN mail');
-  }
-
-  await sql`select 1`.execute(db);
-  await subscribe();
   return {
     dialect: 'postgres',
     sql: db,
@@ -52,8 +99,7 @@ export async function openPostgres(url: string, log: FastifyBaseLogger): Promise
       listeners.push(listener);
     },
     close: async () => {
-      clearTimeout(retry);
-      await Promise.all([subscriber.removeAllListeners('end').end(), db.destroy()]);
+      await Promise.all([unsubscribe(), db.destroy()]);
     },
   };
 }

@@ -1,5 +1,6 @@
 import websocket, {type WebSocket} from '@fastify/websocket';
 import type {FastifyInstance} from 'fastify';
+import {Refusal} from '@workplace/core';
 import {
   HEARTBEAT_MS,
   SOCKET_PATH,
@@ -16,9 +17,20 @@ import type {Delivery} from './publish';
 const HELLO_TIMEOUT_MS = 10 * SECOND;
 const SOCKETS_PER_USER = 20;
 const TOO_MANY_SOCKETS = 4429;
+/** The standard "try again later". The app then reconnects and reads everything afresh. */
+const TRY_AGAIN = 1013;
 
 interface Connection extends Grant {
   socket: WebSocket;
+}
+
+/** A hello that holds no token counts as one with a wrong token. */
+function tokenIn(hello: string): string {
+  try {
+    return String((JSON.parse(hello) as SocketHello).accessToken);
+  } catch {
+    return '';
+  }
 }
 
 function send({socket, expiresAt}: Connection, message: SocketMessage): void {
@@ -34,7 +46,7 @@ export async function serveEvents(app: FastifyInstance, context: Context): Promi
   const connections = new Map<string, Set<Connection>>();
 
   async function admit(socket: WebSocket, hello: string): Promise<void> {
-    const {accessToken} = JSON.parse(hello) as SocketHello;
+    const accessToken = tokenIn(hello);
     const {userId} = await authenticate(context, accessToken, 'en');
     const connection = {...(await readAccessToken(context.signingKey, accessToken)), socket};
     const own = connections.get(userId) ?? new Set();
@@ -59,11 +71,16 @@ export async function serveEvents(app: FastifyInstance, context: Context): Promi
     const silence = setTimeout(turnAway, HELLO_TIMEOUT_MS).unref();
     socket.once('message', hello => {
       clearTimeout(silence);
-      admit(socket, String(hello)).catch(turnAway);
+      admit(socket, String(hello)).catch((error: unknown) =>
+        socket.close(error instanceof Refusal ? SOCKET_SIGNED_OUT : TRY_AGAIN),
+      );
     });
   });
 
   context.db.listen((channel, payload) => {
+    if (channel === 'missed') {
+      app.websocketServer.clients.forEach(socket => socket.close(TRY_AGAIN));
+    }
     if (channel !== 'events') {
       return;
     }

@@ -14,7 +14,9 @@ const LEASE_MS = 5 * MINUTE;
 
 async function transmit(settings: Settings, {id, message}: MailRow): Promise<void> {
   const {default: nodemailer} = await import('nodemailer');
-  const mail = {...(JSON.parse(message) as Mail), from: settings.mailFrom};
+  // A crash just after sending repeats the mail, and mailboxes drop a repeat that has the same id.
+  const messageId = `<${id}${/@[\w.-]*/.exec(settings.mailFrom)?.[0]}>`;
+  const mail = {...(JSON.parse(message) as Mail), from: settings.mailFrom, messageId};
   if (settings.smtpUrl) {
     const patience = {connectionTimeout: 15 * SECOND, socketTimeout: MINUTE};
     await nodemailer.createTransport({url: settings.smtpUrl, ...patience}).sendMail(mail);
@@ -28,27 +30,31 @@ async function transmit(settings: Settings, {id, message}: MailRow): Promise<voi
   await writeDurably(path.join(outbox, `${Date.now()}-${id}.eml`), sent.message as Buffer);
 }
 
+/** Of several processes that ask at once, each gets a different mail. */
 async function claimNext({db}: Context): Promise<MailRow | undefined> {
   const now = Date.now();
-  const due = await db.sql
+  const due = db.sql
     .selectFrom('mails')
     .select('id')
     .where('nextTryAt', '<=', now)
     .orderBy('nextTryAt')
-    .limit(1)
-    .executeTakeFirst();
-  return (
-    due &&
-    db.write(({sql}) =>
+    .limit(1);
+  for (let next = await due.executeTakeFirst(); next; next = await due.executeTakeFirst()) {
+    const {id} = next;
+    const claimed = await db.write(({sql}) =>
       sql
         .updateTable('mails')
         .set(row => ({nextTryAt: now + LEASE_MS, attempts: row('attempts', '+', 1)}))
-        .where('id', '=', due.id)
+        .where('id', '=', id)
         .where('nextTryAt', '<=', now)
         .returningAll()
         .executeTakeFirst(),
-    )
-  );
+    );
+    if (claimed) {
+      return claimed;
+    }
+  }
+  return undefined;
 }
 
 async function attempt({db, log, settings}: Context, mail: MailRow): Promise<void> {
@@ -56,7 +62,7 @@ async function attempt({db, log, settings}: Context, mail: MailRow): Promise<voi
     if (mail.giveUpAt > Date.now()) {
       await transmit(settings, mail);
     } else {
-      log.error(`Mail ${mail.id} was given up after ${mail.attempts - 1} tries`);
+      log.warn(`Mail ${mail.id} expired unsent after ${mail.attempts - 1} tries`);
     }
   } catch (error) {
     log.warn(`Mail ${mail.id} will be tried again: ${String(error)}`);
@@ -71,8 +77,12 @@ async function attempt({db, log, settings}: Context, mail: MailRow): Promise<voi
 
 /** Sends queued mail by SMTP, or to the outbox folder, backing off while that fails. */
 export function startMailer(context: Context): Worker {
-  const worker = repeat(context, POLL_MS, async () => {
-    for (let mail = await claimNext(context); mail; mail = await claimNext(context)) {
+  const worker = repeat(context, POLL_MS, async isStopped => {
+    while (!isStopped()) {
+      const mail = await claimNext(context);
+      if (!mail) {
+        return;
+      }
       await attempt(context, mail);
     }
   });

@@ -102,7 +102,7 @@ export const media: Area = {
       if (!(await maySee(context, actor, row))) {
         throw refuse.notFound();
       }
-      const bytes = await context.files.get(row.id);
+      const bytes = found(await context.files.get(row.id));
       return reply.type(row.mimeType).header('content-disposition', 'attachment').send(bytes);
     });
   },

@@ -1,12 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import {mkdir, open, readFile, rename, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
+import {MINUTE} from '@workplace/core/time';
+import {SetupError, type Bucket, type Settings} from '../settings';
 
 /** Where the bytes of media live. */
 export interface FileStore {
   /** Resolves once the bytes would survive a power cut. */
   put(id: string, bytes: Buffer): Promise<void>;
-  get(id: string): Promise<Buffer>;
+  /** Nothing if there is no such file. A store that cannot answer throws. */
+  get(id: string): Promise<Buffer | undefined>;
   remove(id: string): Promise<void>;
 }
 
@@ -31,7 +34,51 @@ export async function folderStore(dataDir: string): Promise<FileStore> {
   await mkdir(folder, {recursive: true});
   return {
     put: (id, bytes) => writeDurably(path.join(folder, id), bytes),
-    get: id => readFile(path.join(folder, id)),
+    get: id =>
+      readFile(path.join(folder, id)).catch((error: NodeJS.ErrnoException) =>
+        error.code === 'ENOENT' ? undefined : Promise.reject(error),
+      ),
     remove: id => rm(path.join(folder, id), {force: true}),
   };
 }
+
+async function bucketStore({url, ...keys}: Bucket): Promise<FileStore> {
+  const {AwsClient} = await import('aws4fetch');
+  const client = new AwsClient({...keys, service: 's3', retries: 2});
+
+  async function ask(method: string, id: string, bytes?: Buffer): Promise<Buffer | undefined> {
+    const body = bytes && new Uint8Array(bytes);
+    const signal = AbortSignal.timeout(MINUTE);
+    const reply = await client.fetch(`${url}/${id}`, {method, body, signal});
+    const content = Buffer.from(await reply.arrayBuffer());
+    if (reply.ok) {
+      return content;
+    }
+    // A missing bucket is a 404 too, and must not pass for a missing file.
+    const code = /<Code>(\w+)</.exec(String(content))?.[1];
+    if (code === 'NoSuchKey') {
+      return undefined;
+    }
+    throw new Error(`The media store answered ${reply.status} ${code ?? reply.statusText}`);
+  }
+
+  try {
+    await ask('GET', randomUUID());
+  } catch (error) {
+    throw new SetupError(
+      `Cannot use the media store at ${url}: ${(error as Error).cause ?? error}`,
+    );
+  }
+  return {
+    put: async (id, bytes) => {
+      await ask('PUT', id, bytes);
+    },
+    get: id => ask('GET', id),
+    remove: async id => {
+      await ask('DELETE', id);
+    },
+  };
+}
+
+export const openStore = ({bucket, dataDir}: Settings): Promise<FileStore> =>
+  bucket ? bucketStore(bucket) : folderStore(dataDir);
