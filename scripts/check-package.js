@@ -18,10 +18,22 @@ const scratch = mkdtempSync(path.join(tmpdir(), 'workplace-package-'));
 const npm = (cwd, ...words) =>
   execFileSync('npm', words, {cwd, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit']});
 
+/** Where SQLite's binary cannot be downloaded, each install would compile it for minutes. */
+function offerSqliteBinary() {
+  const built = path.join(checkout, 'node_modules/better-sqlite3');
+  const {version} = JSON.parse(readFileSync(path.join(built, 'package.json'), 'utf8'));
+  const target = `node-v${process.versions.modules}-${process.platform}-${process.arch}`;
+  const archive = path.join(scratch, `better-sqlite3-v${version}-${target}.tar.gz`);
+  execFileSync('tar', ['-czf', archive, '-C', built, 'build/Release/better_sqlite3.node']);
+  process.env.npm_config_better_sqlite3_local_prebuilds = scratch;
+}
+
 function checkDependencies(folder) {
   const modules = path.join(folder, 'node_modules');
   const bundle = readFileSync(path.join(modules, manifest.name, manifest.bin.workplace), 'utf8');
-  const imported = [...bundle.matchAll(/(?:\bfrom |^import |\bimport\()"((?:@[\w-]+\/)?[\w:.-]+)/gm)]
+  const imported = [
+    ...bundle.matchAll(/(?:\bfrom |^import |\bimport\()"((?:@[\w-]+\/)?[\w:.-]+)/gm),
+  ]
     .map(match => match[1])
     .filter(name => !isBuiltin(name));
   assert.deepEqual([...new Set(imported)].sort(), Object.keys(manifest.dependencies).sort());
@@ -55,7 +67,7 @@ async function check(name, source) {
   mkdirSync(folder);
   const project = {private: true, allowScripts: {'better-sqlite3': true}};
   writeFileSync(path.join(folder, 'package.json'), JSON.stringify(project));
-  npm(folder, 'install', '--no-audit', '--no-fund', '--prefer-offline', source);
+  npm(folder, 'install', '--loglevel=error', '--no-audit', '--no-fund', '--prefer-offline', source);
   checkDependencies(folder);
 
   const program = path.join(folder, 'node_modules/.bin/workplace');
@@ -75,6 +87,7 @@ async function check(name, source) {
 }
 
 try {
+  offerSqliteBinary();
   const tarball = npm(checkout, 'pack', '--silent', '--pack-destination', scratch).trim();
   await check('tarball', path.join(scratch, tarball));
   await check('git', `git+${pathToFileURL(checkout)}`);

@@ -15,8 +15,8 @@ import {openWorkspace} from 'services/startup';
  */
 export function withServer() {
   const realFetch = global.fetch;
-  const network = {url: '', requests: [], intercept: undefined};
   const dataDir = mkdtempSync(path.join(tmpdir(), 'workplace-app-'));
+  const network = {url: '', dataDir, requests: [], intercept: undefined};
   let child;
 
   beforeAll(async () => {

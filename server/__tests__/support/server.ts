@@ -14,7 +14,7 @@ export * from './people';
 export * from './outbox';
 
 /** An empty database on the PostgreSQL under test, if there is one. */
-async function freshDatabaseUrl() {
+export async function freshDatabaseUrl() {
   if (!process.env.TEST_DATABASE_URL) {
     return undefined;
   }
@@ -25,6 +25,18 @@ async function freshDatabaseUrl() {
   await client.query(`create database ${url.pathname.slice(1)}`);
   await client.end();
   return url.href;
+}
+
+/** Opens a person's event socket. `events` fills as they arrive; `closed` gives the close code. */
+export async function listen(server, person) {
+  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/events`);
+  const closed = new Promise(resolve => socket.once('close', resolve));
+  const events = [];
+  await once(socket, 'open');
+  socket.send(JSON.stringify({accessToken: person.token}));
+  await Promise.race([once(socket, 'message'), closed]);
+  socket.on('message', message => events.push(JSON.parse(message)));
+  return {events, closed};
 }
 
 /** The real server on a database of its own, with a clock that stands still until `at` moves it. */
@@ -47,23 +59,14 @@ export async function testServer({standIn = true, env = {}} = {}) {
       running = await startServer(readSettings(options.standIn, {...own, ...env}));
       Object.assign(server, {url: running.url, context: running.context});
     },
+    stop: () => running.stop(),
     /** Runs the hourly clean-up now. */
     async cleanUp() {
       for (const area of running.context.areas) {
         await area.cleanUp?.(running.context);
       }
     },
-    /** Opens a person's event socket. `events` fills as they arrive; `closed` gives the close code. */
-    async listen(person) {
-      const socket = new WebSocket(`${server.url.replace('http', 'ws')}/events`);
-      const closed = new Promise(resolve => socket.once('close', resolve));
-      const events = [];
-      await once(socket, 'open');
-      socket.send(JSON.stringify({accessToken: person.token}));
-      await Promise.race([once(socket, 'message'), closed]);
-      socket.on('message', message => events.push(JSON.parse(message)));
-      return {events, closed};
-    },
+    listen: person => listen(server, person),
   };
 
   vi.useFakeTimers({toFake: ['Date'], now: new Date(iso(START))});
