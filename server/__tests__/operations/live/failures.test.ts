@@ -1,6 +1,6 @@
 import {exec, execFileSync} from 'node:child_process';
 import {once} from 'node:events';
-import {readdirSync, statSync} from 'node:fs';
+import {readdirSync} from 'node:fs';
 import {request} from 'node:http';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
@@ -90,7 +90,7 @@ test('on a full disk writes fail whole, reads go on, and all resumes once there 
   const large = {file: {name: 'photo', bytes: Buffer.concat([PNG, Buffer.alloc(8_000_000)])}};
   limitFiles(6_000_000);
   expect(await ann.refusal(mediaApi.upload, large)).toBe('500 serverFault');
-  limitFiles(statSync(path.join(env.DATA_DIR, 'workplace.sqlite')).size / 2);
+  limitFiles(0);
   await expect.poll(() => load.failures).toBeGreaterThan(50);
   expect(
     await ann.refusal(notesApi.create, {body: {blocks: [{kind: 'text', value: 'x'.repeat(5000)}]}}),

@@ -80,7 +80,7 @@ test('a clip and an approval pass between two servers, and go on when one is kil
   bo.server = east;
   await hears(annHears, 'talk.clip', await sendClip(bo, ann));
   expect(await bo.call(approvalsApi.read, {params: {id: approval.id}})).toMatchObject({
-    status: 'approved',
+    state: 'approved',
   });
 });
 
