@@ -131,13 +131,15 @@ export class Phone {
   /** Serious accessibility findings, and text or controls that stick out sideways, on the screen in front. */
   async flaws() {
     await this.page.waitForTimeout(400);
-    await this.page.evaluate(AXE);
+    if (!(await this.page.evaluate('Boolean(window.axe)'))) {
+      await this.page.evaluate(AXE);
+    }
     return this.page.evaluate(async () => {
       const {axe, document, innerWidth, getComputedStyle} = globalThis;
       const hidden = '[aria-hidden=true]';
       const {violations} = await axe.run(
         {exclude: [hidden]},
-        {rules: {'scrollable-region-focusable': {enabled: false}}},
+        {resultTypes: ['violations'], rules: {'scrollable-region-focusable': {enabled: false}}},
       );
       const scrollsSideways = element =>
         element &&
