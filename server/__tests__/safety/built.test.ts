@@ -12,7 +12,7 @@ import {customersApi} from '@workplace/core/customers';
 import {importApi} from '@workplace/core/customers/tools';
 import {mediaApi} from '@workplace/core/media';
 import {mailsTo, PNG, send, withPeople} from '../support/server';
-import {pngDeclaring, SHEET, workbookWith} from './files';
+import {pngDeclaring, SHEET, workbookDeclaring, workbookWith} from './files';
 
 const MB = 1024 * 1024;
 const HEAP_MB = 192;
@@ -67,8 +67,31 @@ const OVERSIZED = [
   ['declared pixels',    '413 tooManyPixels',    mediaApi.upload,       () => pngDeclaring(60_000, 60_000)],
   ['a calendar',         '413 fileTooLarge',     rulesApi.readCalendar, () => filled('BEGIN:VCALENDAR', '\n', 2)],
   ['a CSV',              '413 fileTooLarge',     importApi.run,         () => filled('Name\n', 'a', 21)],
+  ['CSV rows',           '413 tooManyRows',      importApi.run,         () => filled('Name\n', 'a\n', 19)],
+  ['CSV line ends',      '413 tooManyRows',      importApi.run,         () => filled('Name\n', '\r\n', 19)],
+  ['CSV columns',        '413 tooManyCells',     importApi.run,         () => filled('Name', ',', 19)],
+  ['CSV quotes',         '413 tooManyCells',     importApi.run,         () => filled('Name\n', '"a"b', 19)],
+  ['cards',              '413 tooManyRows',      importApi.run,         () => filled('', 'BEGIN:VCARD\n', 19)],
   ['unzipped size',      '413 workbookTooLarge', importApi.run,         () => workbookWith(SHEET, () => filled('', ' ', 100))],
   ['a far cell',         '413 workbookTooLarge', importApi.run,         () => sheetOf('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>')],
+  ['cells with no place','413 workbookTooLarge', importApi.run,         () => sheetOf(`<row>${'<c><v>1</v></c>'.repeat(2_500_000)}</row>`)],
+  ['empty rows',         '413 workbookTooLarge', importApi.run,         () => sheetOf('<row/>'.repeat(6_000_000))],
+  ['nested tags',        '413 workbookTooLarge', importApi.run,         () => sheetOf('<a>'.repeat(12_000_000))],
+  ['shared texts',       '413 workbookTooLarge', importApi.run,         () => workbookWith('xl/sharedStrings.xml', xml => String(xml).replace('</sst>', `${'<si><t>a</t></si>'.repeat(2_200_000)}</sst>`))],
+  ['lines of a card',    '413 tooManyRows',      importApi.run,         () => filled('BEGIN:VCARD\nVERSION:3.0\n', 'A:\n', 19)],
+  ['one sheet many times','413 workbookTooLarge', importApi.run,        () => workbookWith('xl/workbook.xml', xml => String(xml).replace(/<sheet [^>]*>/, tag => tag.repeat(5000)))],
+  ['declared size',      '413 workbookTooLarge', importApi.run,         () => workbookDeclaring(400 * MB)],
+];
+
+/** The costliest shapes that stay within the limits. */
+// prettier-ignore
+const BARELY_ALLOWED = [
+  ['one long cell',  '200 undefined', importApi.run, () => filled('Name,Tags\nDana,', '、', 18)],
+  ['many cells',     '200 undefined', importApi.run, () => `Name\n${'abc,'.repeat(1_990_000)}`],
+  ['many quotes',    '400 openQuote', importApi.run, () => `Name\n${'"a'.repeat(499_000)}`],
+  ['one long card',  '200 undefined', importApi.run, () => `BEGIN:VCARD\nVERSION:3.0\n${'TEL:1\n'.repeat(590_000)}`],
+  ['a wide sheet',   '200 undefined', importApi.run, () => sheetOf('<row r="300"><c r="XFD300"><v>1</v></c></row>')],
+  ['deep tags',      '400 unreadableWorkbook', importApi.run, () => sheetOf('<a>'.repeat(1_990_000))],
 ];
 
 test(
@@ -78,7 +101,7 @@ test(
     // Started before the files are made, since a child's peak begins at its parent's size.
     const server = await start('local');
     const {admin, ruleId} = await server.team();
-    for (const [name, expected, route, make] of OVERSIZED) {
+    for (const [name, expected, route, make] of [...OVERSIZED, ...BARELY_ALLOWED]) {
       const input = {params: {id: ruleId}, file: {name: 'file', bytes: make()}};
       expect.soft(await admin.refusal(route, input).catch(String), name).toBe(expected);
     }

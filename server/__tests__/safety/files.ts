@@ -60,6 +60,13 @@ export function workbookWith(name, rewrite) {
   );
 }
 
+/** The workbook, saying that its sheet unzips to this size. */
+export function workbookDeclaring(size) {
+  const bytes = workbookWith(SHEET, xml => xml);
+  bytes.writeUInt32LE(size, bytes.indexOf(SHEET) - 8);
+  return bytes;
+}
+
 export function pngDeclaring(width, height) {
   const bytes = Buffer.from(PNG);
   bytes.writeUInt32BE(width, 16);

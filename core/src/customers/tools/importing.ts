@@ -91,6 +91,11 @@ export const importRefusals = refusals({
     en: 'A quotation mark in row {row} is not closed, so the rows after it cannot be told apart. Close or remove it.',
     zh: '第 {row} 行的引号没有闭合，导致后面的行无法识别。请补全或删除该引号。',
   },
+  tooManyCells: {
+    status: 413,
+    en: 'This file has too many cells. Remove the columns that you do not need, or split it.',
+    zh: '该文件的单元格过多。请删除不需要的列，或拆分后分别导入。',
+  },
   tooManyRows: {
     status: 413,
     en: 'One file may hold {limit} customers. Split it and import the parts.',

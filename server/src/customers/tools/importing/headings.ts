@@ -58,4 +58,5 @@ const KNOWN = new Map(
   ),
 );
 
-export const headingOf = (text: string): Heading | undefined => KNOWN.get(plain(text));
+export const headingOf = (text: string): Heading | undefined =>
+  KNOWN.get(plain(text.slice(0, 100)));

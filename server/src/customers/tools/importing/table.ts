@@ -1,4 +1,5 @@
 import {fill} from '@workplace/core';
+import {clipped, MAX_TAGS_READ} from './bounds';
 import {addressLine, fullName, isOwnTag, withinLimit, type Contents, type Entry} from './entry';
 import {headingOf, type Column} from './headings';
 import {REASONS} from './reasons';
@@ -31,8 +32,7 @@ export function findHeadings(rows: readonly string[][]): {index: number; known: 
 
 /** Without the marks that keep a spreadsheet from reading text as a formula or a number. */
 const unguarded = (cell: string): string =>
-  cell
-    .trim()
+  clipped(cell.trim())
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=[=+@\d-])/, '');
 
@@ -68,7 +68,7 @@ function rowReader(headings: string[]): (cells: string[]) => Partial<Entry> {
       email: first('email'),
       addressText: addressLine([first('formattedAddress')]) || addressLine(ADDRESS.map(first)),
       tags: value('tags')
-        .split(/:::|[;,，；、|\n]/)
+        .split(/:::|[;,，；、|\n]/, MAX_TAGS_READ)
         .map(tag => tag.trim())
         .filter(isOwnTag),
       nextFollowUp: value('nextFollowUp'),

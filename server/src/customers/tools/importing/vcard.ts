@@ -1,6 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import type VCard from 'vcf';
 import {fill} from '@workplace/core';
+import {clipped, MAX_TAGS_READ} from './bounds';
 import {addressLine, fullName, isOwnTag, type Entry} from './entry';
 import {REASONS} from './reasons';
 
@@ -10,12 +11,15 @@ const CARD = {en: 'Card {row}', zh: '第 {row} 张名片'};
 const QUOTED_PRINTABLE = /^[^:]*QUOTED-PRINTABLE/i;
 const WANTED =
   /^(?:[\w-]+\.)?(?:BEGIN|END|VERSION|FN|N|ORG|TITLE|ROLE|TEL|EMAIL|ADR|CATEGORIES)[;:]/i;
+/** A card that is cut at either loses its END, and so is skipped as broken. */
+const MAX_CARD_LINES = 100_000;
+const MAX_PROPERTIES = 100;
 
 /** One line for each property. `vcf` would take a quoted-printable soft break for a line's end. */
 function unfold(card: string): string[] {
   const properties: string[][] = [];
   let [encoded, broken] = [false, false];
-  for (const line of card.split('\n')) {
+  for (const line of card.split('\n', MAX_CARD_LINES)) {
     const folded = !broken && /^[ \t]/.test(line);
     if (!broken && !folded) {
       properties.push([]);
@@ -31,7 +35,12 @@ function unfold(card: string): string[] {
 const prepare = (card: string): string =>
   unfold(card)
     .filter(line => WANTED.test(line))
-    .map(line => line.replace(/;(?:LABEL|GEO)="[^"]*"/gi, '').replace(/\s+/g, ' '))
+    .slice(0, MAX_PROPERTIES)
+    .map(line =>
+      clipped(line)
+        .replace(/;(?:LABEL|GEO)="[^"]*"/gi, '')
+        .replace(/\s+/g, ' '),
+    )
     .join('\r\n');
 
 type Decode = (quotedPrintable: Buffer) => Buffer;
@@ -59,7 +68,7 @@ function preferred(properties: Property[], ...types: string[]): Property[] {
 function fieldsOf(card: VCard, decode: Decode): Partial<Entry> {
   const textOf = (property: Property | undefined): string => unescaped(rawText(property, decode));
   const partsOf = (property: Property | undefined, separator = /(?<!\\);/): string[] =>
-    rawText(property, decode).split(separator).map(unescaped);
+    rawText(property, decode).split(separator, MAX_TAGS_READ).map(unescaped);
   const all = (name: string): Property[] => [card.data[name] ?? []].flat();
   const [family, given, middle] = partsOf(all('n')[0]);
   const phones = preferred(all('tel'), 'cell', 'work')
