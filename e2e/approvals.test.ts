@@ -64,7 +64,7 @@ test('acceptance check 5: leave goes to the superior, is approved, and can no lo
   await phone.pick('Start date', /^Fri 5 Jun/);
   await phone.fill('Reason', 'Again');
   await phone.tap('Submit request');
-  await phone.see('overlaps your leave request from 2026-06-04 09:00 to 2026-06-08 12:00');
+  await phone.see('overlaps your leave request from Thu 4 Jun 09:00 to Mon 8 Jun 12:00');
 });
 
 test('an expense keeps its draft, takes a decimal comma, and finds a new approver when its own leaves', async () => {

@@ -76,6 +76,7 @@ test('Home and To-do gather every kind, open them, and keep time with no network
     'Follow-ups due',
     'Follow-ups later today',
     'Pending approvals',
+    'Wed 10 Jun 09:00–18:00 · Moving house',
     'Send the price list',
     'Summer party',
   ]) {

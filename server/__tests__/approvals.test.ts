@@ -129,7 +129,7 @@ test('overlapping leave is refused by name, also in a race, until the first is w
   const first = await ann.call(api.create, leave(bo, '06-01 07:00', '06-02 16:00'));
   const clash = leave(bo, '06-02 12:00', '06-03 16:00');
   expect((await ann.send(api.create, clash)).body.message).toContain(
-    'from 2026-06-01 09:00 to 2026-06-02 18:00',
+    'from Mon 1 Jun 09:00 to Tue 2 Jun 18:00',
   );
   await ann.call(api.create, leave(bo, '05-31 07:00', '06-01 07:00'));
   await ann.call(api.withdraw, on(first));

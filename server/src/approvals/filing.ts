@@ -74,8 +74,8 @@ async function refuseClash(
     const freed = setAsideOf(id).map(row => row.date);
     if (leaveClashes(timetable, wanted, span, freed)) {
       throw approvalRefusals.leaveOverlaps({
-        from: momentText(span.start, timeZone),
-        to: momentText(span.end, timeZone),
+        from: momentText(span.start, timeZone, actor.language),
+        to: momentText(span.end, timeZone, actor.language),
       });
     }
   }

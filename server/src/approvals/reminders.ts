@@ -1,26 +1,25 @@
-import moment from 'moment';
-import type {Language, Text} from '@workplace/core';
+import type {Language} from '@workplace/core';
 import {formatAmount, type Approval} from '@workplace/core/approvals';
 import type {Reminder} from '@workplace/core/home';
-import {wallClock} from '@workplace/core/time';
 import type {MemberActor} from '../accounts/actor';
 import type {Reader} from '../db/database';
 import {toApprove, withoutApprover, type Approvals} from './queries';
 import {presenterFor} from './show';
 import type {ApprovalRow} from './tables';
-import {wordsFor} from './words';
+import {momentText, spanText, wordsFor} from './words';
 
 const MOST_REMINDERS = 500;
-const MOMENT_FORMAT: Text = {en: 'D MMM HH:mm', zh: 'M月D日 HH:mm'};
 
-function summaryOf(
-  {startAt, endAt, amount, fields, timeZone}: Approval,
-  language: Language,
-): string {
-  const times = [startAt, endAt, fields.at].flatMap(at =>
-    at ? [moment.utc(wallClock(Date.parse(at), timeZone)).format(MOMENT_FORMAT[language])] : [],
-  );
-  return [times.join(' – '), amount && formatAmount(amount), fields.item || fields.reason]
+function whenOf({startAt, endAt, fields, timeZone}: Approval, language: Language): string {
+  if (startAt && endAt) {
+    return spanText({start: Date.parse(startAt), end: Date.parse(endAt)}, timeZone, language);
+  }
+  return fields.at ? momentText(Date.parse(fields.at), timeZone, language) : '';
+}
+
+function summaryOf(approval: Approval, language: Language): string {
+  const {amount, fields} = approval;
+  return [whenOf(approval, language), amount && formatAmount(amount), fields.item || fields.reason]
     .filter(Boolean)
     .join(' · ');
 }

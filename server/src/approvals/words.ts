@@ -1,6 +1,8 @@
+import moment from 'moment';
 import {say, type Language, type Text} from '@workplace/core';
 import type {ApprovalType} from '@workplace/core/approvals';
-import {dateAt, timeAt} from '@workplace/core/time';
+import type {Span} from '@workplace/core/attendance';
+import {dateAt, timeAt, wallClock} from '@workplace/core/time';
 
 const TYPES: Record<ApprovalType, Text> = {
   leave: {en: 'leave request', zh: '请假申请'},
@@ -35,6 +37,16 @@ export function wordsFor(news: News, type: ApprovalType, name: string): Text {
   return {en: inLanguage('en'), zh: inLanguage('zh')};
 }
 
-/** `2026-06-01 09:00`, which reads alike in both languages. */
-export const momentText = (at: number, zone: string): string =>
-  `${dateAt(at, zone)} ${timeAt(at, zone)}`;
+const MOMENT_FORMAT: Text = {en: 'ddd D MMM HH:mm', zh: 'M月D日 HH:mm'};
+
+/** `Mon 1 Jun 09:00` */
+export const momentText = (at: number, zone: string, language: Language): string =>
+  moment.utc(wallClock(at, zone)).format(MOMENT_FORMAT[language]);
+
+/** `Mon 1 Jun 09:00–18:00`, with a second date only where it differs. */
+export function spanText({start, end}: Span, zone: string, language: Language): string {
+  const from = momentText(start, zone, language);
+  return dateAt(start, zone) === dateAt(end, zone)
+    ? `${from}–${timeAt(end, zone)}`
+    : `${from} – ${momentText(end, zone, language)}`;
+}
