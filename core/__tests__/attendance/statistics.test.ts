@@ -18,6 +18,14 @@ test('leave marks the days that it excuses, and not the weekend or the eve of it
   expect(marks).toEqual([['absent'], ['leave'], [], ['leave']]);
 });
 
+test('a trip marks a rest day too, but not the eve of its first day', () => {
+  const absences = [absence('trip', '2026-06-05 00:00', '2026-06-07 00:00')];
+  const marks = ['04', '05', '06', '07'].map(day =>
+    marksOf(dayOf([], {date: `2026-06-${day}`, absences})),
+  );
+  expect(marks).toEqual([['absent'], ['trip'], ['trip'], []]);
+});
+
 test('a bar draws each minute once, also when someone works on a trip', () => {
   const absences = [absence('trip', '09:00', '18:00')];
   expect(splitHours(dayOf(['in 14:00', 'out 19:00'], {absences}))).toEqual({

@@ -1,5 +1,5 @@
 import type {Day} from '../day';
-import type {Exception} from '../facts';
+import type {Absence, Exception} from '../facts';
 
 /** What can be said of a day in one word, the most pressing first. */
 export const DAY_MARKS = [
@@ -18,15 +18,25 @@ export const DAY_MARKS = [
 ] as const;
 export type DayMark = (typeof DAY_MARKS)[number];
 
-/** Whether leave or a trip bears on a day. In everyday mode it does so without excusing any minutes. */
-export function isAway({covers, workDate}: Day, type: 'leave' | 'trip'): boolean {
-  return covers.some(
-    ({absence, minutes, setAside}) =>
-      absence.type === type && !setAside && (minutes > 0 || workDate.shift === null),
-  );
+/**
+ * The leave and trips that a day is said to be on. In everyday mode they excuse no minutes, and on
+ * a day off a trip still excuses the place.
+ */
+export function absencesOn({covers, punches, workDate: {shift}}: Day): Absence[] {
+  const travels = ({type, start, end}: Absence): boolean =>
+    type === 'trip' &&
+    (punches.some(one => one.onTrip) || (shift !== null && start < shift.end && end > shift.start));
+  return covers
+    .filter(
+      ({absence, minutes, setAside}) => !setAside && (minutes > 0 || !shift || travels(absence)),
+    )
+    .map(cover => cover.absence);
 }
 
-/** Every mark of a day, the most pressing first. A rest day and a day still to come have none. */
+export const isAway = (day: Day, type: Absence['type']): boolean =>
+  absencesOn(day).some(absence => absence.type === type);
+
+/** Every mark of a day, the most pressing first. An ordinary rest day and a day still to come have none. */
 export function marksOf(day: Day): DayMark[] {
   const holds: Record<Exclude<DayMark, Exception>, boolean> = {
     leave: isAway(day, 'leave'),

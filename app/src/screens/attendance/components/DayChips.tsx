@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TFunction} from 'i18next';
-import type {Day, Exception} from '@workplace/core/attendance';
+import {absencesOn, type Day, type Exception} from '@workplace/core/attendance';
 import {Chip} from 'components/Chip';
 import {Stack} from 'components/Stack';
 import type {Tone} from 'theme';
@@ -24,11 +24,7 @@ export const EXCEPTION_TONES: Record<Exception, Tone> = {
 /** What kind of day it is, where that is not an ordinary working one. */
 function circumstancesOf(day: Day, t: TFunction): Status[] {
   const {entry, shift, working} = day.workDate;
-  const absences = day.covers
-    .filter(
-      cover => !cover.setAside && (cover.minutes > 0 || !shift || cover.absence.type === 'trip'),
-    )
-    .map(cover => absenceInWords(cover.absence, t));
+  const absences = absencesOn(day).map(absence => absenceInWords(absence, t));
   const statuses = [...new Set(absences)].map((label): Status => ({label, tone: 'info'}));
   if (day.fieldDay) {
     statuses.push({label: t('punching.status.field'), tone: 'info'});
