@@ -39,6 +39,7 @@ const ruleShape = z.object({
   fenceLat: latitude.nullish(),
   fenceLng: longitude.nullish(),
   fenceRadiusM: radius.nullish(),
+  fenceName: siteSchema.shape.name.nullish(),
   otherSites: z.array(siteSchema).max(100).default([]),
   /** Corrections that one person may file for one month. */
   correctionCap: z.int().min(0).max(100).nullish(),
@@ -173,8 +174,8 @@ export function inForce<Change extends Dated>(
   return changes.filter(change => change.effectiveFrom <= on && change.revision <= asOf).pop();
 }
 
-/** Every fence of a rule. The spec's own fence is a site with the rule's name. */
+/** Every fence of a rule. The spec's own fence is the first, by the rule's name if it has none. */
 export function sitesOf(rule: RuleFields): Site[] {
-  const main = siteSchema.safeParse(rule).data;
+  const main = siteSchema.safeParse({...rule, name: rule.fenceName ?? rule.name}).data;
   return main ? [main, ...rule.otherSites] : rule.otherSites;
 }

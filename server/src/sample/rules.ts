@@ -63,7 +63,14 @@ export async function setRules(story: Story): Promise<string[]> {
       ? [{date: today, kind: 'workday' as const, name: say('Stocktaking', '盘点日')}]
       : []),
   ];
-  const common = {timeZone, effectiveFrom: firstDate, fenceLat, fenceLng, fenceRadiusM: RADIUS_M};
+  const common = {
+    timeZone,
+    effectiveFrom: firstDate,
+    fenceLat,
+    fenceLng,
+    fenceRadiusM: RADIUS_M,
+    fenceName: say('Head office', '总部'),
+  };
   const office = {...common, ...RULE_PRESETS.office, startTime: OFFICE_START, correctionCap: 5};
   const rules: RuleInput[] = [
     {...office, name: say('Office', '办公室')},

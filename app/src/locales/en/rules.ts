@@ -127,6 +127,7 @@ export const rules = {
     useMyPosition: 'Use my position',
     addHere: 'Add my position',
     elsewhere: 'Somewhere else',
+    main: 'Main site',
     numbered: 'Site {{number}}',
     within: 'Within {{distance}}',
     edit: 'Edit {{name}}',

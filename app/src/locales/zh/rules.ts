@@ -124,6 +124,7 @@ export const rules = {
     useMyPosition: '使用当前位置',
     addHere: '添加当前位置',
     elsewhere: '添加其他地点',
+    main: '主要地点',
     numbered: '地点 {{number}}',
     within: '{{distance}}以内',
     edit: '编辑{{name}}',

@@ -22,7 +22,7 @@ export function SitesCard({form}: {form: RuleForm}): ReactNode {
   function add(fix?: Fix): void {
     const index = sites.length;
     const name =
-      (index === 0 && form.values.name) || t('rules.sites.numbered', {number: index + 1});
+      index === 0 ? t('rules.sites.main') : t('rules.sites.numbered', {number: index + 1});
     const site = {name, fenceRadiusM: USUAL_RADIUS_M, ...(fix && fenceAt(fix))};
     setEditing({index, site, fix});
   }

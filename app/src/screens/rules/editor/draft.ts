@@ -13,7 +13,7 @@ import {
 } from '@workplace/core/attendance';
 import type {Form} from 'components/fields/useForm';
 
-type Fence = 'fenceLat' | 'fenceLng' | 'fenceRadiusM' | 'otherSites';
+type Fence = 'fenceName' | 'fenceLat' | 'fenceLng' | 'fenceRadiusM' | 'otherSites';
 
 /** What the editor holds. It keeps hours in everyday mode too, so that switching back loses nothing. */
 export interface RuleDraft extends Omit<RuleFields, Fence | 'effectiveFrom' | keyof Hours>, Hours {
@@ -51,14 +51,13 @@ export function draftOf(fields: RuleFields, memberIds: string[]): RuleDraft {
   };
 }
 
-/** The rule's own fence goes by the rule's name, so a site with another name is a further one. */
-function fencesOf({name, sites}: RuleDraft): Pick<RuleFields, Fence> {
-  const [first, ...otherSites] = sites;
-  if (first?.name !== name.trim()) {
-    return {otherSites: sites};
+/** The first site is the rule's own fence. */
+function fencesOf({sites: [first, ...otherSites]}: RuleDraft): Pick<RuleFields, Fence> {
+  if (!first) {
+    return {otherSites};
   }
-  const {fenceLat, fenceLng, fenceRadiusM} = first;
-  return {fenceLat, fenceLng, fenceRadiusM, otherSites};
+  const {name: fenceName, ...fence} = first;
+  return {...fence, fenceName, otherSites};
 }
 
 export function without(ids: readonly string[], others: readonly string[]): string[] {
