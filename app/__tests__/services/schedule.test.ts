@@ -10,10 +10,10 @@ const notice = (id, minute, kind = 'followUp') => ({
   link: `customers/${id}`,
 });
 
-test('only the nearest of those to come are scheduled', () => {
-  const planned = Array.from({length: 100}, (_, index) => notice(`c${99 - index}`, 99 - index));
-  const ids = noticesToSchedule(planned, [], 10 * MINUTE).map(one => one.id);
-  expect(ids).toEqual(Array.from({length: MAX_SCHEDULED}, (_, index) => `c${index + 11}`));
+test('the nearest to come are scheduled, and those of the last hour are left to be shown', () => {
+  const planned = Array.from({length: 200}, (_, index) => notice(`c${199 - index}`, 199 - index));
+  const ids = noticesToSchedule(planned, [], 70 * MINUTE).map(one => one.id);
+  expect(ids).toEqual(Array.from({length: 60 + MAX_SCHEDULED}, (_, index) => `c${index + 11}`));
 });
 
 test('many of a kind at one minute become one that opens To-do', () => {

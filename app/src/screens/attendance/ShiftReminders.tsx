@@ -14,7 +14,6 @@ export function ShiftReminders(): null {
   const {t} = useTranslation();
   const {data: book} = useOwnBook();
   const now = useNow(HOUR);
-  // Planning anew drops what is past, so it waits for a new work date and never races a reminder.
   const today = book && rangeAround(book.rulebook, book.facts, now).to;
   const notices = useMemo((): LocalNotice[] => {
     if (!book || !today) {

@@ -3,7 +3,7 @@ import type {LocalNotice} from 'services/push/schedule';
 import type * as Phone from './notifications';
 
 let onOpen: ((link: string) => void) | undefined;
-let timers: number[] = [];
+const timers = new Map<string, number>();
 
 /** A browser shows reminders only while its tab is open, so it has no background. */
 export const handleBackgroundNotices: typeof Phone.handleBackgroundNotices = () => {};
@@ -31,11 +31,21 @@ export const scheduleExactly: typeof Phone.scheduleExactly = async notices => {
   if (!('Notification' in window)) {
     return;
   }
-  timers.forEach(window.clearTimeout);
-  timers = notices
-    .filter(notice => notice.at < Date.now() + HORIZON_MS)
-    .map(notice => window.setTimeout(() => show(notice), notice.at - Date.now()));
-  if (timers.length > 0 && Notification.permission === 'default') {
+  const now = Date.now();
+  for (const [id, timer] of timers) {
+    // As on a phone, one whose time has come is left to be shown, and is not scheduled again.
+    if (!notices.some(notice => notice.id === id && notice.at <= now)) {
+      window.clearTimeout(timer);
+      timers.delete(id);
+    }
+  }
+  for (const notice of notices.filter(({at}) => now < at && at < now + HORIZON_MS)) {
+    timers.set(
+      notice.id,
+      window.setTimeout(() => show(notice), notice.at - now),
+    );
+  }
+  if (timers.size > 0 && Notification.permission === 'default') {
     // Not awaited: the question may stay open for as long as the tab does.
     Notification.requestPermission();
   }

@@ -1,7 +1,6 @@
 import {useEffect} from 'react';
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {topicOf, type ServerEvent} from '@workplace/core/events';
-import {SECOND} from '@workplace/core/time';
 import {showFailure, showToast} from 'lib/toast';
 import {currentLanguage, t} from 'locales';
 import {queryClient, refreshTopics} from 'services/api/cache';
@@ -31,17 +30,8 @@ let open: ((link: string) => void) | undefined;
 let scheduled: readonly LocalNotice[] | undefined;
 let scheduling: Promise<void> = Promise.resolve();
 
-/** How long the system is given to show a notice whose time has come. */
-const SHOWING_MS = 5 * SECOND;
-
-const isShowing = ({at}: LocalNotice): boolean => at <= Date.now() && Date.now() < at + SHOWING_MS;
-
 function reconcile(): void {
   const apply = async (): Promise<void> => {
-    // Plans are renewed on the hour, just when shifts end. Doing so at once would cancel that notice.
-    if (scheduled?.some(isShowing)) {
-      await new Promise<void>(resolve => setTimeout(resolve, SHOWING_MS));
-    }
     const notices = noticesToSchedule(
       [...plans.values()].flat(),
       store.getState().settings.muted,

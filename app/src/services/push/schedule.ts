@@ -1,5 +1,5 @@
 import type {NoticeKind} from '@workplace/core/events';
-import {MINUTE} from '@workplace/core/time';
+import {HOUR, MINUTE} from '@workplace/core/time';
 import {formatList} from 'lib/format';
 import {t} from 'locales';
 
@@ -29,21 +29,29 @@ function summarise(first: LocalNotice, group: readonly LocalNotice[]): LocalNoti
   };
 }
 
-/** What to hand to the system: the nearest that are not silenced, those of one kind and minute as one. */
+/** Without the right to exact alarms, Android may show a notification up to an hour late. */
+const LATEST_MS = HOUR;
+
+/**
+ * What to hand to the system: the nearest that are not silenced, those of one kind and minute as one.
+ * Those just past are listed too, so that one that has yet to be shown is not cancelled.
+ */
 export function noticesToSchedule(
   planned: readonly LocalNotice[],
   muted: readonly NoticeKind[],
   now: number,
 ): LocalNotice[] {
   const groups = new Map<string, [LocalNotice, ...LocalNotice[]]>();
-  const coming = planned.filter(notice => notice.at > now && !muted.includes(notice.kind));
-  for (const notice of coming.sort((a, b) => a.at - b.at)) {
+  const wanted = planned.filter(({at, kind}) => at > now - LATEST_MS && !muted.includes(kind));
+  for (const notice of wanted.sort((a, b) => a.at - b.at)) {
     const key = `${notice.kind}@${Math.floor(notice.at / MINUTE)}`;
     if (!groups.get(key)?.push(notice)) {
       groups.set(key, [notice]);
     }
   }
-  return [...groups.values()]
-    .slice(0, MAX_SCHEDULED)
+  const all = [...groups.values()];
+  const past = all.filter(([first]) => first.at <= now).length;
+  return all
+    .slice(0, past + MAX_SCHEDULED)
     .map(group => (group.length === 1 ? group[0] : summarise(group[0], group)));
 }
