@@ -39,11 +39,19 @@ interface OwnLedger {
 // The key names no dates, so that what was stored yesterday still serves today with no signal.
 const OWN_KEY = ['attendance', 'own'];
 
+const heldPunches = (): RecordedPunch[] =>
+  queryClient.getQueryData<OwnLedger>(OWN_KEY)?.ledger.punches ?? [];
+
 /** From the first of last month to a month or so ahead. */
 async function fetchOwn(zone: string): Promise<OwnLedger> {
   const from = `${addMonths(monthOf(dateAt(Date.now(), zone)), -1)}-01`;
   const range = {from, to: addDays(from, MAX_RANGE_DAYS - 1)};
-  return {range, ledger: await call(attendanceApi.ledger, {query: range})};
+  const known = new Set(heldPunches().map(punch => punch.id));
+  const ledger = await call(attendanceApi.ledger, {query: range});
+  // A slow reply can be older than a punch that was delivered meanwhile.
+  ledger.punches.forEach(punch => known.add(punch.id));
+  const newer = heldPunches().filter(punch => !known.has(punch.id));
+  return {range, ledger: {...ledger, punches: [...ledger.punches, ...newer]}};
 }
 
 export const queuedPunch: QueuedKind<typeof attendanceApi.punch> = {
