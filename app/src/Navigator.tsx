@@ -1,5 +1,5 @@
-import {useEffect, useMemo, type ComponentType, type ReactNode} from 'react';
-import {StatusBar, StyleSheet} from 'react-native';
+import {useEffect, useMemo, useRef, type ComponentType, type ReactNode} from 'react';
+import {Platform, StatusBar, StyleSheet} from 'react-native';
 import {createDrawerNavigator, type DrawerContentComponentProps} from '@react-navigation/drawer';
 import {
   DarkTheme,
@@ -60,6 +60,13 @@ const drawerContent = ({state}: DrawerContentComponentProps): ReactNode => (
   <DrawerContent current={state.routes[state.index]?.name} />
 );
 
+/** A browser's Back retraces every step. Android's leads to Home and then out of the app. */
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
+
+/** The link that opened the app serves once: the next user, or company, starts from Home. */
+let linkIsSpent = false;
+const AT_HOME = {routes: [{name: stackNameOf('Home')}]};
+
 /** The app for a signed-in user. */
 export function Navigator(): ReactNode {
   const {t} = useTranslation();
@@ -91,6 +98,12 @@ export function Navigator(): ReactNode {
 
   useMeInStep();
   useEffect(() => pushGateway.register(me.id), [me.id]);
+  useEffect(
+    () => () => {
+      linkIsSpent = true;
+    },
+    [],
+  );
 
   return (
     <MenuContext.Provider value={menu}>
@@ -99,9 +112,11 @@ export function Navigator(): ReactNode {
         ref={container}
         theme={theme}
         linking={linking}
+        initialState={linkIsSpent ? AT_HOME : undefined}
         documentTitle={{formatter: () => t('common.appName')}}>
         <Drawer.Navigator
           drawerContent={drawerContent}
+          backBehavior={BACK_BEHAVIOR}
           screenOptions={{
             headerShown: false,
             popToTopOnBlur: true,
@@ -123,8 +138,11 @@ export function Navigator(): ReactNode {
 
 /** Mounted after the navigators, so that a notification that launched the app has somewhere to go. */
 function Backgrounds(): ReactNode {
-  const {openLink} = useMenu();
-  useEffect(() => pushGateway.onOpen(openLink), [openLink]);
+  const menu = useMenu();
+  const latest = useRef(menu);
+  latest.current = menu;
+  // Listening anew, whenever the user is read again, could reopen that notification's screen.
+  useEffect(() => pushGateway.onOpen(link => latest.current.openLink(link)), []);
   return areas.map(({Background}, index) => Background && <Background key={index} />);
 }
 

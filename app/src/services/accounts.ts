@@ -1,7 +1,8 @@
 import {useEffect} from 'react';
 import type {InputOf, Language, ReplyOf} from '@workplace/core';
 import {accountsApi, type Me} from '@workplace/core/accounts';
-import {showLanguage} from 'locales';
+import {showToast} from 'lib/toast';
+import {showLanguage, t} from 'locales';
 import {currentAccountKey, store} from 'store';
 import {account, accountKeyFor} from 'store/account';
 import {settings} from 'store/settings';
@@ -41,8 +42,12 @@ export async function signOut(): Promise<void> {
 }
 
 function showMe(me: Me): void {
-  if (me.id === store.getState().account.me?.id) {
+  const before = store.getState().account.me;
+  if (me.id === before?.id) {
     store.dispatch(account.actions.userLoaded(me));
+    if (before.company && !me.company) {
+      showToast(t('account.leftCompany', {company: before.company.name}));
+    }
   }
 }
 

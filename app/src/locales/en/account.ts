@@ -25,6 +25,7 @@ export const account = {
   joinCompany: 'Join',
   skip: 'Skip',
   skipHint: 'Notes, your own customers and learning work without a company.',
+  leftCompany: 'You are no longer a member of {{company}}.',
   personalWorkspace: 'Personal workspace',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',

@@ -25,6 +25,7 @@ export const account = {
   joinCompany: '加入',
   skip: '跳过',
   skipHint: '没有公司也可以使用笔记、个人客户和学习。',
+  leftCompany: '你已不再是“{{company}}”的成员。',
   personalWorkspace: '个人空间',
   signOut: '退出登录',
   signOutTitle: '退出登录？',
