@@ -4,7 +4,15 @@ import assert from 'node:assert/strict';
 import {execFileSync, spawn} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
-import {existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import {isBuiltin} from 'node:module';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
@@ -30,7 +38,11 @@ function offerSqliteBinary() {
 
 function checkDependencies(folder) {
   const modules = path.join(folder, 'node_modules');
-  const bundle = readFileSync(path.join(modules, manifest.name, manifest.bin.workplace), 'utf8');
+  const built = path.dirname(path.join(modules, manifest.name, manifest.bin.workplace));
+  const bundle = readdirSync(built)
+    .filter(name => name.endsWith('.js'))
+    .map(name => readFileSync(path.join(built, name), 'utf8'))
+    .join('\n');
   const imported = [
     ...bundle.matchAll(/(?:\bfrom |^import |\bimport\()"((?:@[\w-]+\/)?[\w:.-]+)/gm),
   ]

@@ -11,9 +11,9 @@ import {registerQueuedKinds, sendQueue} from 'services/queue/courier';
 import {openWorkspace} from 'services/startup';
 import {store} from 'store';
 import {queue} from 'store/queue';
+import {JPEG} from '../support/photo';
 import {noSignal, signInAsFounder, withServer} from '../support/server';
 
-const JPEG = Buffer.from('/9j/4AAQSkZJRgABAQAAAQABAAD/2Q==', 'base64');
 const network = withServer();
 const photoFor = note => Buffer.concat([JPEG, Buffer.alloc(20_000, `${note};`)]);
 

@@ -11,9 +11,10 @@ import {registerQueuedKinds, sendQueue} from 'services/queue/courier';
 import {openWorkspace} from 'services/startup';
 import {currentAccountKey, store} from 'store';
 import {queue} from 'store/queue';
+import {JPEG} from '../support/photo';
 import {noSignal, signInAs, signInAsFounder, withServer} from '../support/server';
 
-const PHOTO = 'data:;base64,/9j/4AAQSkZJRgABAQAAAQABAAD/2Q==';
+const PHOTO = `data:;base64,${JPEG.toString('base64')}`;
 const network = withServer();
 let email;
 

@@ -19,14 +19,12 @@ import {openWorkspace} from 'services/startup';
 import {queuedClip} from 'services/talk';
 import {currentAccountKey, store} from 'store';
 import {writeStored} from 'store/storage';
+import {JPEG} from '../support/photo';
 import {signInAs, signInAsFounder, withServer} from '../support/server';
 import stored from './fixtures/0.1.0.json';
 
 const KEPT = {
-  '019e8230-0001-7a1b-8c2d-3e4f5a6b7c01.jpg': Buffer.from(
-    '/9j/4AAQSkZJRgABAQAAAQABAAD/2Q==',
-    'base64',
-  ),
+  '019e8230-0001-7a1b-8c2d-3e4f5a6b7c01.jpg': JPEG,
   '019e8230-0002-7a1b-8c2d-3e4f5a6b7c02.m4a': readFileSync(
     path.join(__dirname, '../../../server/__tests__/support/tone.m4a'),
   ),
