@@ -8,10 +8,10 @@ export const home = {
   cards: {
     approval: '待我审批',
     task: '到期任务',
-    reportDue: '报告提醒',
+    reportDue: '汇报提醒',
     announcements: '未读公告',
   },
-  kinds: {followUp: '客户跟进', approval: '审批', task: '任务', reportDue: '报告'},
+  kinds: {followUp: '客户跟进', approval: '审批', task: '任务', reportDue: '汇报'},
   status: {due: '已到时间', overdue: '已逾期', waiting: '待处理'},
   queue: {
     waiting_other: '本机有 {{count}} 项内容等待发送。',

@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {date as dateSchema} from '@workplace/core';
 import {addDays, monthOf} from '@workplace/core/time';
@@ -14,6 +15,7 @@ import {formatDay, formatMonth} from 'lib/format';
 import type {ScreenProps} from 'lib/navigation';
 import {useDays} from 'services/attendance/ledger';
 import {useMe} from 'store';
+import {space} from 'theme';
 import {AddPunchSheet} from './components/AddPunchSheet';
 import {AdjustmentsCard} from './components/AdjustmentsCard';
 import {AdjustSheet, type Change} from './components/AdjustSheet';
@@ -40,10 +42,12 @@ function JudgedDay({navigation, route}: ScreenProps<'Day'>): ReactNode {
       title={t('punching.day.title')}
       query={query}
       top={
-        <PeriodSwitcher
-          label={formatDay(date)}
-          onStep={step => navigation.setParams({date: addDays(date, step)})}
-        />
+        <View style={styles.switcher}>
+          <PeriodSwitcher
+            label={formatDay(date)}
+            onStep={step => navigation.setParams({date: addDays(date, step)})}
+          />
+        </View>
       }>
       {data && day && (
         <>
@@ -100,3 +104,7 @@ export function DayDetail(props: ScreenProps<'Day'>): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  switcher: {paddingTop: space(3)},
+});

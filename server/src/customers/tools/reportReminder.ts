@@ -7,7 +7,7 @@ import {
   weekReportedOn,
 } from '@workplace/core/customers/tools';
 import type {Reminder} from '@workplace/core/home';
-import {addDays, dateAt, instantAt, toIso} from '@workplace/core/time';
+import {addDays, dateAt, instantAt, toIso, weekRange} from '@workplace/core/time';
 import type {Actor} from '../../accounts/actor';
 import type {Reader, Transaction} from '../../db/database';
 import {prepared} from '../../db/prepared';
@@ -101,6 +101,7 @@ export async function reportReminders(
     return [];
   }
   const latest = latestOn(weekday, todayOf(actor));
+  const monday = weekRange(todayOf(actor)).from;
   return [latest, addDays(latest, 7)]
     .map(date => ({date, at: instantAt(date, MORNING, actor.timeZone)}))
     .filter(({date, at}) => date > clearedOn && at > since && at <= until)
@@ -110,7 +111,7 @@ export async function reportReminders(
       refId: `${CUSTOMER_REPORT}:${date}`,
       fireAt: toIso(at),
       title: TITLE[actor.language],
-      detail: (reportsOnLastWeek(weekday) ? LAST_WEEK : THIS_WEEK)[actor.language],
+      detail: (reportsOnLastWeek(weekday) || date < monday ? LAST_WEEK : THIS_WEEK)[actor.language],
       link: `customers/report?week=${weekReportedOn(date)}`,
     }));
 }
