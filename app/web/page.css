@@ -14,6 +14,8 @@ body,
 
 #root {
   display: flex;
+  /* The toast waits below the edge. With `hidden`, scrolling something into view would shift the whole app. */
+  overflow: clip;
 }
 
 /* Grows with its text, as on a phone. */
