@@ -19,8 +19,21 @@ type Translated<Words> = {
 
 export type WordKey = ParseKeys;
 
+/** Hermes lacks `Intl.PluralRules`. i18next then counts as English does, and asks Chinese for singulars. */
+const withSingulars = (words: object): object =>
+  Object.fromEntries(
+    Object.entries(words).flatMap<unknown[]>(([key, value]: [string, string | object]) =>
+      typeof value === 'string'
+        ? [key, key.replace(/_other$/, '_one')].map(name => [name, value])
+        : [[key, withSingulars(value)]],
+    ),
+  );
+
 i18next.use(initReactI18next).init({
-  resources: {en: {translation: en}, zh: {translation: zh satisfies Translated<typeof en>}},
+  resources: {
+    en: {translation: en},
+    zh: {translation: withSingulars(zh satisfies Translated<typeof en>)},
+  },
   lng: 'en',
   initAsync: false,
   showSupportNotice: false,
