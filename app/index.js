@@ -2,7 +2,7 @@ import 'react-native-get-random-values';
 import {AppRegistry} from 'react-native';
 import {name} from './app.json';
 import {App} from './src/App';
-import {handleBackgroundNotices} from './src/services/device/notifications';
+import {hearNoticeTaps} from './src/services/device/notifications';
 
-handleBackgroundNotices();
+hearNoticeTaps();
 AppRegistry.registerComponent(name, () => App);

@@ -8,6 +8,11 @@ export const settings = {
   language: 'Language',
   languages: {en: 'English', zh: '简体中文'},
   notifications: 'Notifications',
+  obstacles: {
+    blocked: 'This phone blocks the app’s notifications, so no reminder will appear.',
+    inexact: 'Reminders may come up to an hour late until you allow “Alarms & reminders”.',
+  },
+  allow: 'Allow in settings',
   noticeKinds: {
     shift: 'Clock-in and clock-out',
     approval: 'Approvals',

@@ -8,6 +8,11 @@ export const settings = {
   language: '语言',
   languages: {en: 'English', zh: '简体中文'},
   notifications: '通知',
+  obstacles: {
+    blocked: '手机已关闭本应用的通知，提醒将不会显示。',
+    inexact: '未允许“闹钟和提醒”时，提醒最多可能延迟一小时。',
+  },
+  allow: '前往设置允许',
   noticeKinds: {
     shift: '上下班打卡',
     approval: '审批',

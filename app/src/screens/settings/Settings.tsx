@@ -19,6 +19,7 @@ import {currentLanguage} from 'locales';
 import {chooseLanguage} from 'services/accounts';
 import {store, useMe, useStore} from 'store';
 import {settings} from 'store/settings';
+import {ReminderObstacle} from './components/ReminderObstacle';
 
 export function Settings(): ReactNode {
   const {t} = useTranslation();
@@ -47,6 +48,7 @@ export function Settings(): ReactNode {
         />
       </Card>
       <Card title={t('settings.notifications')}>
+        <ReminderObstacle />
         <Stack gap={0}>
           {NOTICE_KINDS.map(kind => (
             <SwitchField

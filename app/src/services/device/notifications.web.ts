@@ -4,9 +4,14 @@ import type * as Phone from './notifications';
 
 let onOpen: ((link: string) => void) | undefined;
 const timers = new Map<string, number>();
+const shown: Notification[] = [];
 
-/** A browser shows reminders only while its tab is open, so it has no background. */
-export const handleBackgroundNotices: typeof Phone.handleBackgroundNotices = () => {};
+/** A browser shows reminders only while its tab is open, so no tap starts the app. */
+export const hearNoticeTaps: typeof Phone.hearNoticeTaps = () => {};
+
+/** A browser marks blocked notifications beside the address, and a page cannot open its settings. */
+export const findObstacle: typeof Phone.findObstacle = async () => null;
+export const openSettingsFor: typeof Phone.openSettingsFor = async () => {};
 
 export const onNoticeOpened: typeof Phone.onNoticeOpened = listener => {
   onOpen = listener;
@@ -17,7 +22,9 @@ export const onNoticeOpened: typeof Phone.onNoticeOpened = listener => {
 
 function show({id, title, body, link}: LocalNotice): void {
   if (Notification.permission === 'granted') {
-    new Notification(title, {body, tag: id}).onclick = () => {
+    const notification = new Notification(title, {body, tag: id});
+    shown.push(notification);
+    notification.onclick = () => {
       window.focus();
       onOpen?.(link);
     };
@@ -50,3 +57,6 @@ export const scheduleExactly: typeof Phone.scheduleExactly = async notices => {
     Notification.requestPermission();
   }
 };
+
+export const clearShownNotices: typeof Phone.clearShownNotices = async () =>
+  shown.splice(0).forEach(notification => notification.close());

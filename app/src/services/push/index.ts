@@ -5,8 +5,9 @@ import {showFailure, showToast} from 'lib/toast';
 import {currentLanguage, t} from 'locales';
 import {queryClient, refreshTopics} from 'services/api/cache';
 import {openSocket, type EventSocket} from 'services/api/socket';
-import {onNoticeOpened, scheduleExactly} from 'services/device/notifications';
+import {clearShownNotices, onNoticeOpened, scheduleExactly} from 'services/device/notifications';
 import {sendQueue} from 'services/queue/courier';
+import {workspaceOf} from 'services/startup';
 import {store} from 'store';
 import {accountKeyFor} from 'store/account';
 import {noticesToSchedule, type LocalNotice} from './schedule';
@@ -15,7 +16,7 @@ export type {LocalNotice};
 
 /** How the app is reached. Nothing arrives while it is closed, except reminders planned before. */
 export interface PushGateway {
-  /** Starts delivery for the signed-in user. The returned function ends it and cancels every reminder. */
+  /** Starts delivery for the signed-in user. The returned function ends it and, if they have left, their reminders. */
   register(userId: string): () => void;
   onMessage(handler: (event: ServerEvent) => void): () => void;
   /** Hears the link of a banner or a notification that the user taps. */
@@ -30,14 +31,15 @@ let open: ((link: string) => void) | undefined;
 let scheduled: readonly LocalNotice[] | undefined;
 let scheduling: Promise<void> = Promise.resolve();
 
-function reconcile(): void {
+/** `always` is for a return to the app: the system's permissions may have changed meanwhile. */
+function reconcile(always = false): void {
   const apply = async (): Promise<void> => {
     const notices = noticesToSchedule(
       [...plans.values()].flat(),
       store.getState().settings.muted,
       Date.now(),
     );
-    if (JSON.stringify(notices) !== JSON.stringify(scheduled)) {
+    if (always || JSON.stringify(notices) !== JSON.stringify(scheduled)) {
       await scheduleExactly(notices);
       scheduled = notices;
     }
@@ -76,12 +78,13 @@ function watchMuting(): () => void {
 export const pushGateway: PushGateway = {
   register(userId) {
     const accountKey = accountKeyFor(store.getState().account.serverUrl, userId);
+    const workspace = workspaceOf(store.getState());
     const socket: EventSocket = openSocket(accountKey, {onReady: catchUp, onEvent: receive});
     const resume = (active: boolean): void => {
       if (active) {
         socket.hurry();
         sendQueue();
-        reconcile();
+        reconcile(true);
       }
     };
     const stops = [
@@ -93,8 +96,12 @@ export const pushGateway: PushGateway = {
     resume(true);
     return () => {
       stops.forEach(stop => stop());
-      plans.clear();
-      reconcile();
+      // Android also takes the screens down when the app is closed, and reminders must outlive that.
+      if (workspace !== workspaceOf(store.getState())) {
+        plans.clear();
+        reconcile();
+        clearShownNotices().catch(showFailure);
+      }
     };
   },
   onMessage(handler) {
