@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radius, space} from 'theme';
@@ -28,7 +28,8 @@ export function Sheet({title, onClose, footer, tall, children}: Props): ReactNod
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS drops a modal that opens while another is fading out, as when a menu leads to a form.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}>
       <KeyboardAvoidingView

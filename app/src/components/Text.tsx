@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, Text as NativeText, type TextProps} from 'react-native';
-import {colors, fontSize, type Tone} from 'theme';
+import {colors, fontSize, MAX_TEXT_SCALE, type Tone} from 'theme';
 
 export type Ink = 'text' | 'muted' | 'accent' | 'action' | Tone;
 
@@ -29,6 +29,7 @@ export function Text({
   };
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[styles.text, look, bold && styles.bold, centered && styles.centered, style]}
       {...rest}
     />

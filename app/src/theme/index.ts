@@ -11,6 +11,8 @@ export type Tone = keyof Palette['tones'];
 export const space = (units: number): number => units * 4;
 export const radius = {small: 4, large: 8, round: 999};
 export const fontSize = {small: 12, body: 14, medium: 16, heading: 18, title: 20, figure: 36};
+/** Android's largest text setting. iOS goes on to 3.6, where a calendar's week no longer fits. */
+export const MAX_TEXT_SCALE = 2;
 
 /** The least size of anything that can be tapped. */
 export const TOUCH = 44;

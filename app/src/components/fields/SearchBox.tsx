@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {colors, space} from 'theme';
+import {colors, MAX_TEXT_SCALE, space} from 'theme';
 import {box} from './FieldFrame';
 
 interface Props {
@@ -17,6 +17,7 @@ export function SearchBox({value, onChange, placeholder}: Props): ReactNode {
       aria-label={t('common.search')}
       placeholder={placeholder ?? t('common.search')}
       placeholderTextColor={colors.muted}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       inputMode="search"
       autoCorrect={false}
       autoCapitalize="none"

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
-import {colors, space} from 'theme';
+import {colors, MAX_TEXT_SCALE, space} from 'theme';
 import type {FieldProps} from './field';
 import {box, FieldFrame} from './FieldFrame';
 
@@ -14,6 +14,7 @@ export function TextField({label, hint, error, value, onChange, style, ...rest}:
         value={value ?? ''}
         onChangeText={onChange}
         placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         style={[
           box.plain,
           box.text,

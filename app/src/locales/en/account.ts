@@ -3,6 +3,7 @@ export const account = {
   serverAddress: 'Server address',
   serverHint: 'Your admin can tell you the address.',
   badAddress: 'Enter an address such as work.example.com.',
+  plainAddress: 'An http:// address is not encrypted. Ask your admin for the https:// one.',
   noServer: 'No Workplace server answers at {{origin}}. Check the address and your connection.',
   changeServer: 'Change server ({{serverUrl}})',
   continue: 'Continue',

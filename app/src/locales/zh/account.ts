@@ -3,6 +3,7 @@ export const account = {
   serverAddress: '服务器地址',
   serverHint: '可向管理员索取地址。',
   badAddress: '请输入类似 work.example.com 的地址。',
+  plainAddress: 'http:// 地址未加密，请向管理员索取 https:// 地址。',
   noServer: '{{origin}} 上没有 Workplace 服务器响应，请检查地址和网络。',
   changeServer: '更换服务器（{{serverUrl}}）',
   continue: '继续',

@@ -14,8 +14,13 @@ export function ServerAddress(): ReactNode {
   const [error, setError] = useState<string>();
   const connect = useAction(async () => {
     const origin = originOf(address);
-    setError(origin ? undefined : t('account.badAddress'));
-    if (origin) {
+    if (!origin) {
+      setError(t('account.badAddress'));
+    } else if (origin.startsWith('http:') && !__DEV__) {
+      // Android would refuse it with no reason given, and iOS would send tokens across a LAN in the clear.
+      setError(t('account.plainAddress'));
+    } else {
+      setError(undefined);
       await chooseServer(origin).catch(() => setError(t('account.noServer', {origin})));
     }
   });

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {accountsApi, STAND_IN_CODE} from '@workplace/core/accounts';
 import {Button} from 'components/Button';
@@ -11,6 +11,7 @@ import {showToast} from 'lib/toast';
 import {useAction} from 'lib/useAction';
 import {signIn} from 'services/accounts';
 import {call} from 'services/api/client';
+import {onBackButton} from 'services/device/backButton';
 import {ownServerUrl} from 'services/device/origin';
 import {store, useStore} from 'store';
 import {account} from 'store/account';
@@ -71,6 +72,7 @@ function CodeStep({email, standIn, onBack}: Sent & {onBack(): void}): ReactNode 
     initial: {email, code: ''},
     onSubmit: ({code}) => signIn(email, code),
   });
+  useEffect(() => onBackButton(onBack), [onBack]);
   const resend = useAction(async () => {
     await requestCode(email);
     showToast(t('account.codeSent', {email}));

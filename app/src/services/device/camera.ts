@@ -14,6 +14,7 @@ export async function capturePhoto(source: PhotoSource): Promise<string | null> 
     mediaType: 'photo',
     maxWidth: PHOTO_SIDE_PX,
     maxHeight: PHOTO_SIDE_PX,
+    // Below 1, even a small photo is encoded anew, which drops its EXIF and so where it was taken.
     quality: PHOTO_QUALITY,
     assetRepresentationMode: 'compatible',
   });

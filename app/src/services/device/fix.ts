@@ -16,7 +16,7 @@ export const FRESH_ONLY = {maximumAge: 0, timeout: 15 * SECOND};
 
 interface Reading {
   coords: {latitude: number; longitude: number; accuracy: number};
-  /** Android's, though its library's types leave it out. */
+  /** Both phones report it, though their library's types leave it out. */
   mocked?: boolean;
 }
 
