@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
-import {dailyAverage, marksOf, onTimeRate, splitHours} from '../../src/attendance';
-import {absence, dayOf} from './scenario';
+import {dailyAverage, marksOf, onTimeRate, splitHours, todayGroupsOf} from '../../src/attendance';
+import {absence, at, dayOf} from './scenario';
 
 test("a day's marks put the gravest first", () => {
   expect(marksOf(dayOf(['in 09:00', 'out 18:00']))).toEqual(['present']);
@@ -24,6 +24,13 @@ test('a trip marks a rest day too, but not the eve of its first day', () => {
     marksOf(dayOf([], {date: `2026-06-${day}`, absences})),
   );
   expect(marks).toEqual([['absent'], ['trip'], ['trip'], []]);
+});
+
+test("tonight's shift is not missed in the afternoon", () => {
+  const fields = {startTime: '22:00', endTime: '06:00'};
+  const groupsAt = now => todayGroupsOf(dayOf([], {fields, now}), at(now));
+  expect(groupsAt('2026-06-01 15:00')).toEqual([]);
+  expect(groupsAt('2026-06-01 19:00')).toEqual(['notIn']);
 });
 
 test('a bar draws each minute once, also when someone works on a trip', () => {
