@@ -4,6 +4,7 @@ import type {ReviewFlag} from '@workplace/core/attendance';
 import {addMonths, monthOf, monthRange} from '@workplace/core/time';
 import {Tabs} from 'components/Tabs';
 import type {FrameProps} from 'layouts/Frame';
+import type {ScreenProps} from 'lib/navigation';
 import {useMe} from 'store';
 import {AttendanceExport} from './components/AttendanceExport';
 import {periodAround, useToday} from './period';
@@ -19,11 +20,10 @@ const TABS = ['today', 'table', 'trend', 'flagged', 'closing'] as const;
 type Tab = (typeof TABS)[number];
 
 /** The period and filters are kept here, so that they outlast a change of tab. */
-export function Team(): ReactNode {
+export function Team({navigation, route}: ScreenProps<'Team'>): ReactNode {
   const {t} = useTranslation();
   const isAdmin = useMe().role === 'admin';
   const today = useToday();
-  const [chosenTab, setTab] = useState<Tab>('today');
   const [period, setPeriod] = useState(() => periodAround('month', today));
   const [arrangement, setArrangement] = useState(UNARRANGED);
   const [flag, setFlag] = useState<ReviewFlag>();
@@ -31,7 +31,8 @@ export function Team(): ReactNode {
   const [exporting, setExporting] = useState(false);
 
   const tabs = TABS.filter(one => isAdmin || one !== 'closing');
-  const tab = tabs.includes(chosenTab) ? chosenTab : 'today';
+  const tab = tabs.find(one => one === route.params?.tab) ?? 'today';
+  const setTab = (chosen: Tab): void => navigation.setParams({tab: chosen});
   const frame: FrameProps = {
     title: t('statistics.team'),
     actions: [

@@ -10,7 +10,7 @@ declare module 'lib/navigation' {
   interface ScreenParams {
     MyAttendance: undefined;
     FigureDays: DateRange & {userId: string; figure: Figure};
-    Team: undefined;
+    Team: {tab?: string} | undefined;
     MemberAttendance: {userId: string; month?: string};
     MemberTotals: DateRange & {userId: string};
   }
