@@ -52,7 +52,9 @@ export function linksFor(stacks: readonly AreaStack[]): Links {
         // A stack that has not been drawn yet stands for its first screen.
         const name =
           stacks.find(stack => stackNameOf(stack.root) === route?.name)?.root ?? route?.name ?? '';
-        return getPathFromState({routes: [{name, params: route?.params}]}, config);
+        const path = getPathFromState({routes: [{name, params: route?.params}]}, config);
+        // Without the slash, Home lies outside the service worker's scope and cannot reload offline.
+        return path === `/${BASE}` ? `${path}/` : path;
       },
     },
   };

@@ -114,7 +114,7 @@ export class Phone {
 
   /** Waits until the browser holds the app's files, so that it can be reloaded, and cuts the network. */
   async goOffline() {
-    await this.page.waitForFunction('navigator.serviceWorker.controller');
+    await this.page.waitForFunction(() => globalThis.navigator.serviceWorker.controller);
     await this.context.setOffline(true);
   }
 
