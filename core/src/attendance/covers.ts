@@ -17,18 +17,19 @@ const leaveFirst = (a: Absence, b: Absence): number =>
 export function coverDay(workDate: WorkDate, owed: readonly Span[], facts: Facts): Covering {
   const end = Math.max(workDate.end, workDate.shift?.end ?? 0);
   const knownUpTo = workDate.closure?.revision ?? Infinity;
+  const touching = facts.absences.filter(
+    one => one.start < end && one.end > workDate.start && one.revision <= knownUpTo,
+  );
+  const covers: Cover[] = [];
   let remaining = owed;
-  const covers = facts.absences
-    .filter(one => one.start < end && one.end > workDate.start && one.revision <= knownUpTo)
-    .sort(leaveFirst)
-    .map(absence => {
-      const setAside = facts.adjustments.some(
-        ({date, target}) => date === workDate.date && target === absence.id,
-      );
-      const before = lengthOf(remaining);
-      remaining = setAside ? remaining : without(remaining, [absence]);
-      return {absence, setAside, minutes: Math.round((before - lengthOf(remaining)) / MINUTE)};
-    });
+  for (const absence of touching.length > 1 ? touching.sort(leaveFirst) : touching) {
+    const setAside = facts.adjustments.some(
+      ({date, target}) => date === workDate.date && target === absence.id,
+    );
+    const before = lengthOf(remaining);
+    remaining = setAside ? remaining : without(remaining, [absence]);
+    covers.push({absence, setAside, minutes: Math.round((before - lengthOf(remaining)) / MINUTE)});
+  }
   return {covers, remaining};
 }
 

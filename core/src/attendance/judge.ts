@@ -84,17 +84,20 @@ function judgeDay<P extends PunchFact>(
     facts.stays.some(stay => stay.joinedAt < shift.end && (stay.leftAt ?? Infinity) > shift.start);
   const dueShift = workDate.working && isMember ? shift : null;
   const {covers, remaining} = coverDay(workDate, dueShift?.paid ?? [], facts);
-  const [first, last] = [remaining[0], remaining.at(-1)];
+  const first = remaining[0];
+  const last = remaining.at(-1);
   const expected = first && last ? {start: first.start, end: last.end} : null;
 
-  const punches = (trail?.punches ?? []).map(punch =>
-    locate(workDate, covers, punch, leftOut(punch) ?? 'visit'),
+  const punches: JudgedPunch<P>[] = [];
+  trail?.punches.forEach(punch =>
+    punches.push(locate(workDate, covers, punch, leftOut(punch) ?? 'visit')),
   );
-  const counted = punches.filter(counts);
+  const counted = punches.every(counts) ? punches : punches.filter(counts);
   // A field check-in during last night's stretch is only a visit, or its time would be paid twice.
-  const own = counted.filter(
-    ({punch}) => punch.kind !== 'field' || punch.at > (trail?.takenUntil ?? 0),
-  );
+  const takenUntil = trail?.takenUntil;
+  const own = takenUntil
+    ? counted.filter(({punch}) => punch.kind !== 'field' || punch.at > takenUntil)
+    : counted;
   const stretches = pairPunches(own, expected?.end ?? null);
   const open = !workDate.closure && trail?.open && now <= trail.open.until ? trail.open : null;
   const over = workDate.closure !== null || (now >= workDate.end && !open);

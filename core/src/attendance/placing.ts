@@ -13,7 +13,7 @@ export interface Trail<P> {
   /** The start of a stretch that no out has closed, and the last instant at which one still may. */
   open: {since: number; until: number} | null;
   /** Up to here, the date before's stretch was still running. */
-  takenUntil: number;
+  takenUntil: number | null;
 }
 
 /** Ties are broken by the punches themselves, so the order of arrival never matters. */
@@ -41,7 +41,7 @@ export function placePunches<P extends PunchFact>(
 ): Map<number, Trail<P>> {
   const trails = new Map<number, Trail<P>>();
   let workDate: WorkDate | undefined;
-  let trail: Trail<P> = {punches: [], open: null, takenUntil: -Infinity};
+  let trail: Trail<P> = {punches: [], open: null, takenUntil: null};
   let started = false;
   // The date before, for as long as an out may still belong to it.
   let before: {trail: Trail<P>; until: number} | undefined;
@@ -51,7 +51,7 @@ export function placePunches<P extends PunchFact>(
       workDate = timetable.at(punch.at);
       const last = trails.get(workDate.number - 1);
       before = last?.open ? {trail: last, until: last.open.until} : undefined;
-      trail = {punches: [], open: null, takenUntil: -Infinity};
+      trail = {punches: [], open: null, takenUntil: null};
       trails.set(workDate.number, trail);
       started = false;
     }

@@ -20,6 +20,17 @@ export interface Timetable {
 
 const dateOfNumber = (number: number): string => toIso(number * DAY).slice(0, 10);
 
+function remembered<Value>(valueOf: (number: number) => Value): (number: number) => Value {
+  const known = new Map<number, Value>();
+  return number => {
+    let value = known.get(number);
+    if (value === undefined) {
+      known.set(number, (value = valueOf(number)));
+    }
+    return value;
+  };
+}
+
 /** Works out shifts and the lines between work dates, each once however many people follow them. */
 export class Rulebook {
   private readonly timetables = new Map<string, Timetable>();
@@ -40,7 +51,10 @@ export class Rulebook {
 
   /** `assignments` are one person's, sorted by `byEffectiveDate`. */
   timetable(assignments: readonly Assignment[]): Timetable {
-    const key = assignments.map(one => `${one.effectiveFrom} ${one.revision} ${one.ruleId}`).join();
+    const key = assignments.reduce(
+      (all, one) => `${all} ${one.effectiveFrom} ${one.revision} ${one.ruleId}`,
+      '',
+    );
     const timetable = this.timetables.get(key) ?? this.makeTimetable(assignments);
     this.timetables.set(key, timetable);
     return timetable;
@@ -78,11 +92,6 @@ export class Rulebook {
     return plan;
   }
 
-  /** Moving a rule across the date line can put a line before an earlier one; it then waits for it. */
-  private startOf(assignments: readonly Assignment[], number: number): number {
-    return Math.max(...[0, 1, 2].map(back => this.lineBefore(assignments, number - back)));
-  }
-
   private lineBefore(assignments: readonly Assignment[], number: number): number {
     // A rule changed for the day after a closed month must not move that month's last line.
     const asOf = this.closureOn(dateOfNumber(number - 1))?.revision;
@@ -93,22 +102,21 @@ export class Rulebook {
   }
 
   private makeTimetable(assignments: readonly Assignment[]): Timetable {
-    const dates = new Map<number, WorkDate>();
-    const byNumber = (number: number): WorkDate => {
-      let workDate = dates.get(number);
-      if (!workDate) {
-        const plan = this.plan(assignments, number);
-        workDate = {
-          ...plan,
-          number,
-          start: this.startOf(assignments, number),
-          end: this.startOf(assignments, number + 1),
-          closure: this.closureOn(plan.date),
-        };
-        dates.set(number, workDate);
-      }
-      return workDate;
-    };
+    const line = remembered(number => this.lineBefore(assignments, number));
+    // Moving a rule across the date line can put a line before an earlier one; it then waits for it.
+    const startOf = (number: number): number =>
+      Math.max(line(number), line(number - 1), line(number - 2));
+    const byNumber = remembered((number): WorkDate => {
+      const plan = this.plan(assignments, number);
+      // The spread comes last: at the front it gives each date its own shape, which slows the judge.
+      return {
+        number,
+        start: startOf(number),
+        end: startOf(number + 1),
+        closure: this.closureOn(plan.date),
+        ...plan,
+      };
+    });
     return {
       byNumber,
       on: date => byNumber(Date.parse(date) / DAY),

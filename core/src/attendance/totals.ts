@@ -1,58 +1,73 @@
 import {z} from 'zod';
 import type {Day} from './day';
-import {LEAVE_TYPES, type Exception} from './facts';
+import type {Exception} from './facts';
 
-const holds = (day: Day, exception: Exception): number =>
-  Number(day.exceptions.includes(exception));
+const NOTHING = {
+  dueDays: 0,
+  attendedDays: 0,
+  expectedMin: 0,
+  workedMin: 0,
+  lateCount: 0,
+  lateMin: 0,
+  earlyCount: 0,
+  earlyMin: 0,
+  absentDays: 0,
+  missingCount: 0,
+  outsideCount: 0,
+  fieldDays: 0,
+  leaveMin: 0,
+  annualLeaveMin: 0,
+  sickLeaveMin: 0,
+  unpaidLeaveMin: 0,
+  otherLeaveMin: 0,
+  tripMin: 0,
+  shortMin: 0,
+  overtimeMin: 0,
+};
 
-const leaveOfType =
-  (type: (typeof LEAVE_TYPES)[number]) =>
-  ({covers}: Day): number =>
-    covers.reduce(
-      (sum, {absence, minutes}) =>
-        sum + (absence.type === 'leave' && (absence.leaveType ?? 'other') === type ? minutes : 0),
-      0,
-    );
+export type Totals = typeof NOTHING;
+export type Figure = keyof Totals;
+export const FIGURE_NAMES = Object.keys(NOTHING) as Figure[];
 
-/** What each day adds to each total. The days behind a figure are those for which it is not zero. */
-export const FIGURES = {
-  dueDays: day => Number(day.due),
-  attendedDays: day => Number(day.attended),
-  expectedMin: day => day.expectedMin,
-  workedMin: day => day.workedMin,
-  lateCount: day => holds(day, 'late'),
-  lateMin: day => day.lateMin,
-  earlyCount: day => holds(day, 'early'),
-  earlyMin: day => day.earlyMin,
-  absentDays: day => holds(day, 'absent'),
-  missingCount: day => holds(day, 'missingIn') + holds(day, 'missingOut'),
-  outsideCount: day => holds(day, 'outside'),
-  fieldDays: day => Number(day.fieldDay),
-  leaveMin: day => day.leaveMin,
-  annualLeaveMin: leaveOfType('annual'),
-  sickLeaveMin: leaveOfType('sick'),
-  unpaidLeaveMin: leaveOfType('unpaid'),
-  otherLeaveMin: leaveOfType('other'),
-  tripMin: day => day.tripMin,
-  shortMin: day => day.shortMin,
-  overtimeMin: day => day.overtimeMin,
-} satisfies Record<string, (day: Day) => number>;
-
-export type Figure = keyof typeof FIGURES;
-export const FIGURE_NAMES = Object.keys(FIGURES) as Figure[];
-
-const eachFigure = <Value>(valueOf: (figure: Figure) => Value): Record<Figure, Value> =>
-  Object.fromEntries(FIGURE_NAMES.map(figure => [figure, valueOf(figure)])) as Record<
+export const totalsSchema = z.object(
+  Object.fromEntries(FIGURE_NAMES.map(figure => [figure, z.number()])) as Record<
     Figure,
-    Value
-  >;
+    z.ZodNumber
+  >,
+);
 
-export const totalsSchema = z.object(eachFigure(() => z.number()));
-export type Totals = z.infer<typeof totalsSchema>;
+const COUNTED_IN: Record<Exception, Figure> = {
+  late: 'lateCount',
+  early: 'earlyCount',
+  outside: 'outsideCount',
+  missingIn: 'missingCount',
+  missingOut: 'missingCount',
+  absent: 'absentDays',
+};
 
 export function totalsOf(days: readonly Day[]): Totals {
-  return eachFigure(figure => {
-    const share = FIGURES[figure];
-    return days.reduce((sum, day) => sum + share(day), 0);
-  });
+  const totals = {...NOTHING};
+  for (const day of days) {
+    totals.dueDays += Number(day.due);
+    totals.attendedDays += Number(day.attended);
+    totals.fieldDays += Number(day.fieldDay);
+    totals.expectedMin += day.expectedMin;
+    totals.workedMin += day.workedMin;
+    totals.lateMin += day.lateMin;
+    totals.earlyMin += day.earlyMin;
+    totals.leaveMin += day.leaveMin;
+    totals.tripMin += day.tripMin;
+    totals.shortMin += day.shortMin;
+    totals.overtimeMin += day.overtimeMin;
+    day.exceptions.forEach(exception => totals[COUNTED_IN[exception]]++);
+    day.covers.forEach(({absence, minutes}) => {
+      if (absence.type === 'leave') {
+        totals[`${absence.leaveType ?? 'other'}LeaveMin`] += minutes;
+      }
+    });
+  }
+  return totals;
 }
+
+/** What one day adds to a total. The days behind a figure are those for which it is not zero. */
+export const shareOf = (day: Day, figure: Figure): number => totalsOf([day])[figure];

@@ -75,7 +75,8 @@ export function shiftOn(version: RuleFields, date: string): Shift | null {
   const pause = breakStart && breakEnd ? span(breakStart, breakEnd) : null;
   const pauseMin = breakStart && breakEnd ? minutesInto(breakStart, breakEnd) : 0;
   return {
-    ...whole,
+    start: whole.start,
+    end: whole.end,
     break: pause,
     paid: without([whole], pause ? [pause] : []),
     nominalMin: minutesInto(startTime, endTime) - pauseMin,

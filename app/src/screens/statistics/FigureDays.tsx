@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {FIGURE_NAMES, FIGURES, isDuration, totalsOf, type Figure} from '@workplace/core/attendance';
+import {FIGURE_NAMES, shareOf, isDuration, totalsOf, type Figure} from '@workplace/core/attendance';
 import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
@@ -47,7 +47,7 @@ export function FigureDays({route: {params}, navigation}: ScreenProps<'FigureDay
           </Stack>
         )
       }
-      items={data?.days.filter(day => FIGURES[figure](day) > 0)}
+      items={data?.days.filter(day => shareOf(day, figure) > 0)}
       keyOf={day => day.date}
       empty={{
         icon: 'calendar-blank-outline',
@@ -57,7 +57,7 @@ export function FigureDays({route: {params}, navigation}: ScreenProps<'FigureDay
       renderItem={day => (
         <Row
           title={formatDay(day.date)}
-          trailing={isDuration(beside) && <Text bold>{formatDuration(FIGURES[beside](day))}</Text>}
+          trailing={isDuration(beside) && <Text bold>{formatDuration(shareOf(day, beside))}</Text>}
           onPress={() => navigation.push('Day', {date: day.date, userId})}>
           <DayChips day={day} />
         </Row>

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {
-  FIGURES,
+  totalsOf,
   figuresThatDiffer,
   judge,
   PREVIEW_COUNTS,
@@ -42,7 +42,7 @@ function sum<Item>(
 }
 
 const figuresOf = (days: readonly Day[]): PreviewFigures =>
-  sum(days, (day, figure) => FIGURES[figure](day));
+  sum([totalsOf(days)], (totals, figure) => totals[figure]);
 
 const exceptionsMoved = ({before, after}: Comparison): number =>
   PREVIEW_COUNTS.reduce((all, figure) => all + Math.abs(after[figure] - before[figure]), 0);

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {FIGURES, reachOf, statisticsRefusals, type MonthStatus} from '@workplace/core/attendance';
+import {totalsOf, reachOf, statisticsRefusals, type MonthStatus} from '@workplace/core/attendance';
 import {addDays, instantAt, monthRange, toIso, type DateRange} from '@workplace/core/time';
 import type {MemberActor} from '../../accounts/actor';
 import {peopleNamed} from '../../accounts/users';
@@ -54,9 +54,10 @@ async function blemishesIn(
   const people = await rosterOf(reader, wholeCompany(policy.companyId), range);
   const found = {missingCount: 0, absentDays: 0, heldPunches: 0};
   for await (const {days} of judgeAll({reader, policy, people, range, load: loadFacts})) {
+    const totals = totalsOf(days);
+    found.missingCount += totals.missingCount;
+    found.absentDays += totals.absentDays;
     for (const day of days) {
-      found.missingCount += FIGURES.missingCount(day);
-      found.absentDays += FIGURES.absentDays(day);
       found.heldPunches += day.punches.filter(one => one.role === 'held').length;
     }
   }

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {VictoryAxis, VictoryBar, VictoryStack} from 'victory-native';
-import {FIGURES, HOUR_PARTS, splitHours, type Day, type HourPart} from '@workplace/core/attendance';
+import {shareOf, HOUR_PARTS, splitHours, type Day, type HourPart} from '@workplace/core/attendance';
 import {weekdayOf} from '@workplace/core/time';
 import {Tap} from 'components/Tap';
 import {Text} from 'components/Text';
@@ -26,8 +26,8 @@ const SPOKEN = ['expectedMin', 'overtimeMin', 'leaveMin', 'tripMin'] as const;
 const describeHours = (day: Day): string =>
   formatList([
     describeFigure('workedMin', day.workedMin),
-    ...SPOKEN.filter(figure => FIGURES[figure](day) > 0).map(figure =>
-      describeFigure(figure, FIGURES[figure](day)),
+    ...SPOKEN.filter(figure => shareOf(day, figure) > 0).map(figure =>
+      describeFigure(figure, shareOf(day, figure)),
     ),
   ]);
 

@@ -2,7 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import type {Approval} from '@workplace/core/approvals';
-import {correctionFor, FIGURES, type Day} from '@workplace/core/attendance';
+import {correctionFor, shareOf, type Day} from '@workplace/core/attendance';
 import {toIso} from '@workplace/core/time';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
@@ -15,7 +15,8 @@ import {space} from 'theme';
 
 const SHOWN_AT_FIRST = 3;
 
-const costsHours = (day: Day): boolean => FIGURES.absentDays(day) + FIGURES.missingCount(day) > 0;
+const costsHours = (day: Day): boolean =>
+  shareOf(day, 'absentDays') + shareOf(day, 'missingCount') > 0;
 
 /** The days with an exception: those that cost hours first, and the latest first. */
 function daysToMend(days: readonly Day[]): Day[] {
