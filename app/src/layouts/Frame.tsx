@@ -43,17 +43,17 @@ export function Frame({
 }: FrameProps & {children: ReactNode}): ReactNode {
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
-  const unreachable = Boolean(query?.error) && !isRefusal(query?.error);
-  const offline = !useOnline() || unreachable;
+  const online = useOnline();
+  const outdated = !online || (Boolean(query?.error) && !isRefusal(query?.error));
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
       <Header title={title} actions={actions} />
       <SampleMark />
-      {offline && (
+      {outdated && (
         <Stack row style={styles.offline}>
           <Icon name="cloud-off-outline" size={16} color={colors.tones.neutral.ink} />
           <Text size="small" ink="neutral">
-            {t('common.offline')}
+            {t(online ? 'common.noAnswer' : 'common.offline')}
           </Text>
         </Stack>
       )}

@@ -81,7 +81,7 @@ export function serveAdjustments(serve: Serve, {db}: Context): void {
       createOnce(tx, {
         id: body.id,
         find: id => findAdjustment(tx, id),
-        isOwn: row => row.madeBy === actor.userId,
+        isOwn: row => row.madeBy === actor.userId && row.companyId === actor.companyId,
         create: async id =>
           save(tx, {
             ...body,

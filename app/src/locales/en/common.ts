@@ -26,6 +26,7 @@ export const common = {
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
   offline: 'You are offline. Showing what is saved on this device.',
+  noAnswer: 'The server is not answering. Showing what is saved on this device.',
   cannotLoad: 'This could not be loaded',
   checkFields: 'Check the marked fields.',
   crashed: 'Something went wrong on this screen',

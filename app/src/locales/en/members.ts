@@ -18,7 +18,7 @@ export const members = {
   removing: {
     action: 'Remove from company',
     title: 'Remove {{name}}?',
-    hint: 'They lose access at once. Their attendance stays on record, and their company customers become unassigned.',
+    hint: 'They lose access at once. Their attendance stays on record, and their company customers become unassigned. Replace the invite code too, or they can join again.',
   },
   leaving: {
     action: 'Leave company',

@@ -26,6 +26,7 @@ export const common = {
   tomorrow: '明天',
   yesterday: '昨天',
   offline: '当前处于离线状态，显示的是本机保存的内容。',
+  noAnswer: '服务器没有响应，显示的是本机保存的内容。',
   cannotLoad: '加载失败',
   checkFields: '请检查标出的内容。',
   crashed: '此页面出错了',
