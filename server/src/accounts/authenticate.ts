@@ -27,5 +27,5 @@ export async function authenticate(
   if (!user) {
     throw new LapsedSession(sessionId);
   }
-  return {...user, sessionId, language, timeZone: user.timeZone ?? 'UTC'};
+  return {sessionId, language, ...user, timeZone: user.timeZone ?? 'UTC'};
 }

@@ -92,7 +92,7 @@ function loader<Table extends keyof Tables, Row>(query: Query<Table, Row>): Load
       const rows = (await query(reader, userIds, scope).execute()) as Owned<Row>[];
       return groupBy(rows, row => row.userId);
     }
-    const rows = userId ? await forOne(reader, {...scope, userId}) : [];
+    const rows = userId ? await forOne(reader, {userId, ...scope}) : [];
     return () => rows;
   };
 }

@@ -64,7 +64,11 @@ async function storeOwnPunch(
   const fact: PunchFact = {id, kind, at, lat, lng, closureId: null};
   const closure = closureHolding(policy, facts, fact);
   const row: PunchRow = {
-    ...fact,
+    id,
+    kind,
+    at,
+    lat,
+    lng,
     companyId,
     userId,
     accuracyM,

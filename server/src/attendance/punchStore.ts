@@ -20,20 +20,20 @@ export const flagsOf = ({flags}: Pick<PunchRow, 'flags'>): PunchFlag[] =>
   flags ? (flags.split(',') as PunchFlag[]) : [];
 
 export const toRecorded = (row: PunchRow): RecordedPunch => ({
+  syncState: 'synced',
   ...row,
   at: toIso(row.at),
   deviceTime: toIso(row.deviceTime),
   serverTime: toIso(row.serverTime),
   flags: flagsOf(row),
-  syncState: 'synced',
 });
 
 export const toPunch = (row: PunchRow, workDate: string, judged: JudgedPunch): Punch => ({
-  ...toRecorded(row),
   workDate,
   status: judged.status,
   inFence: judged.inFence,
   counted: counts(judged),
+  ...toRecorded(row),
 });
 
 const punchById = prepared((sql, args: {id: string}) =>

@@ -19,6 +19,13 @@ export function prepared<Args extends object, Row>(
     const parameters = query.parameters.map(value =>
       typeof value === 'string' && value[0] === MARK ? args[value.slice(1) as keyof Args] : value,
     );
-    return (await sql.executeQuery<Row>({...query, parameters})).rows;
+    return (
+      await sql.executeQuery<Row>({
+        sql: query.sql,
+        query: query.query,
+        queryId: query.queryId,
+        parameters,
+      })
+    ).rows;
   };
 }

@@ -67,6 +67,8 @@ export function openSqlite(path: string): Database {
   writer.pragma('journal_mode = WAL');
   writer.pragma('synchronous = FULL');
   writer.pragma('foreign_keys = ON');
+  // 16 MB. A rush rewrites the same index pages, which a longer log then copies back only once.
+  writer.pragma('wal_autocheckpoint = 4000');
   const reader = new Sqlite(path, {readonly: true});
   const writerSql = kyselyOver(writer);
   const savepoint = writer.prepare('SAVEPOINT work');
