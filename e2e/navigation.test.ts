@@ -4,8 +4,7 @@ import {companiesApi} from '@workplace/core/companies';
 import {customersApi} from '@workplace/core/customers';
 import {iso, stage} from './support/stage';
 
-const isAt = (phone, link) =>
-  expect.poll(() => phone.page.url()).toBe(`${phone.url}/app/${link}`);
+const isAt = (phone, link) => expect.poll(() => phone.page.url()).toBe(`${phone.url}/app/${link}`);
 
 test("the browser's Back and Forward retrace screens and drawer entries", async () => {
   const server = await stage();
