@@ -28,8 +28,7 @@ export interface FrameProps extends HeaderProps {
 
 const watchOnline = (notify: () => void): (() => void) => onlineManager.subscribe(notify);
 
-export const useOnline = (): boolean =>
-  useSyncExternalStore(watchOnline, () => onlineManager.isOnline());
+const useOnline = (): boolean => useSyncExternalStore(watchOnline, () => onlineManager.isOnline());
 
 /** What `Screen` and `ListScreen` share. */
 export function Frame({

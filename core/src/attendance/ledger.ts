@@ -50,7 +50,7 @@ export interface LedgerPunch extends PunchFact {
   record: RecordedPunch;
 }
 
-export function ledgerPunch(record: RecordedPunch): LedgerPunch {
+function ledgerPunch(record: RecordedPunch): LedgerPunch {
   const {kind, lat, lng, closureId} = record;
   return {id: record.id, kind, at: Date.parse(record.at), lat, lng, closureId, record};
 }

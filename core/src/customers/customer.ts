@@ -70,8 +70,8 @@ export const followUpSchema = z.object({
 });
 export type FollowUp = z.infer<typeof followUpSchema>;
 
-export const MAX_TAGS = 20;
-export const MAX_CO_MANAGERS = 20;
+const MAX_TAGS = 20;
+const MAX_CO_MANAGERS = 20;
 
 const distinct = (values: string[]): string[] => [...new Set(values)];
 

@@ -5,7 +5,7 @@ import {routes} from '../api/route';
 import {problem} from '../api/validation';
 
 export const MAX_BLOCKS = 100;
-export const MAX_BLOCK_CHARS = 20_000;
+const MAX_BLOCK_CHARS = 20_000;
 
 const blockSchema = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('text'), value: text(MAX_BLOCK_CHARS)}),

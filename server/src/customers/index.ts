@@ -9,12 +9,6 @@ import {followUpsShown, logFollowUp, setNextTime, snooze} from './followUps';
 import {listCustomers} from './lists';
 import {dueFollowUps} from './reminders';
 
-export {visibleCustomers, writeAs} from './access';
-export {duplicateWarning} from './duplicates';
-export {addCustomer} from './editing';
-export {announceCustomers, toCustomer} from './store';
-export {dueFollowUps};
-
 export const customers: Area = {
   routes(serve, {db}) {
     serve(api.list, ({actor, query}) => listCustomers(db, actor, query));

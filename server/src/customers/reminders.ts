@@ -5,7 +5,7 @@ import {prepared} from '../db/prepared';
 import {shelvesOf} from './shelves';
 
 /** What Home and To-do are sent. The app draws longer lists from its own copies. */
-export const MAX_DUE = 200;
+const MAX_DUE = 200;
 
 const soonestOnShelf = prepared((sql, args: {holder: string; until: number; limit: number}) =>
   sql

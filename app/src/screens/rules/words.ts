@@ -25,10 +25,10 @@ export function versionOn(rule: RuleDetail, date: string = todayFor(rule)): Rule
 /** In whole metres at any size, so that every step of the slider reads differently. */
 export const radiusWords = (value: number): string => t('punching.distance.metres', {value});
 
-export const spanWords = ({startTime, endTime}: Hours): string =>
+const spanWords = ({startTime, endTime}: Hours): string =>
   t(endTime < startTime ? 'rules.words.overnight' : 'rules.words.span', {startTime, endTime});
 
-export const breakWords = ({breakStart, breakEnd}: Partial<Hours>): string | null =>
+const breakWords = ({breakStart, breakEnd}: Partial<Hours>): string | null =>
   breakStart && breakEnd ? t('rules.words.span', {startTime: breakStart, endTime: breakEnd}) : null;
 
 /** What the hours come to, with a night shift spelt out. */

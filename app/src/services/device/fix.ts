@@ -31,7 +31,7 @@ export const toFix = ({coords, mocked = false}: Reading): Fix => ({
 export const locationDenied = (): Failure =>
   new Failure(400, {code: 'locationDenied', message: t('punching.place.denied')});
 
-export const locationUnknown = (): Failure =>
+const locationUnknown = (): Failure =>
   new Failure(0, {code: 'locationUnknown', message: t('punching.place.unknown')});
 
 const PERMISSION_DENIED = 1;

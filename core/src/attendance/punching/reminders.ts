@@ -2,7 +2,7 @@ import {MINUTE} from '../../time/dates';
 import type {Day} from '../day';
 import type {ClockKind} from './next';
 
-export const REMIND_BEFORE_MIN = 10;
+const REMIND_BEFORE_MIN = 10;
 
 export interface ShiftReminder {
   kind: ClockKind;

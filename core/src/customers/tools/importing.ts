@@ -6,7 +6,7 @@ import {SCOPES} from '../customer';
 const MEGABYTE = 1024 * 1024;
 
 /** Contact cards carry photos, so files are large for what they say. */
-export const MAX_IMPORT_BYTES = 20 * MEGABYTE;
+const MAX_IMPORT_BYTES = 20 * MEGABYTE;
 export const MAX_UNZIPPED_BYTES = 40 * MEGABYTE;
 export const MAX_IMPORT_ROWS = 10_000;
 /** How many of the new customers a reply shows. */

@@ -4,7 +4,7 @@ import type {CalendarEvent} from './events';
 import {ICAL} from './ical';
 
 /** An event whose dates or repetition make no sense. The rest of its file is still read. */
-export class UnusableEvent extends Error {}
+class UnusableEvent extends Error {}
 
 const MAX_EVENT_DAYS = 366;
 const MAX_INTERVAL = 400;
@@ -30,7 +30,7 @@ function onTheWall(written: string | undefined, zone: string): number {
 
 const dateOf = (wall: number): string => toIso(wall).slice(0, 10);
 
-export const writtenDate = (written: string | undefined, zone: string): string =>
+const writtenDate = (written: string | undefined, zone: string): string =>
   dateOf(onTheWall(written, zone));
 
 export interface Occurrence extends DateRange {
@@ -38,10 +38,7 @@ export interface Occurrence extends DateRange {
 }
 
 /** The dates that an event covers when it starts on `from`. Its end is exclusive. */
-export function occurrenceOn(
-  {start, end, duration, zone}: CalendarEvent,
-  from: string,
-): Occurrence {
+function occurrenceOn({start, end, duration, zone}: CalendarEvent, from: string): Occurrence {
   const begins = onTheWall(start, zone);
   const stated = duration ? ICAL.Duration.fromString(duration).toSeconds() * SECOND : 0;
   const length = end ? onTheWall(end, zone) - begins : stated;
