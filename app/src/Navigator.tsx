@@ -25,7 +25,8 @@ import {useWide} from 'lib/useWide';
 import {areas} from 'screens/areas';
 import {useMeInStep} from 'services/accounts';
 import {pushGateway} from 'services/push';
-import {useMe} from 'store';
+import {workspaceOf} from 'services/startup';
+import {store, useMe} from 'store';
 import {colors, isDark} from 'theme';
 import {linksFor} from './links';
 
@@ -98,12 +99,13 @@ export function Navigator(): ReactNode {
 
   useMeInStep();
   useEffect(() => pushGateway.register(me.id), [me.id]);
-  useEffect(
-    () => () => {
-      linkIsSpent = true;
-    },
-    [],
-  );
+  useEffect(() => {
+    const workspace = workspaceOf(store.getState());
+    return () => {
+      // Android keeps this module when the app is closed, and a new link may open it again.
+      linkIsSpent = workspace !== workspaceOf(store.getState());
+    };
+  }, []);
 
   return (
     <MenuContext.Provider value={menu}>
