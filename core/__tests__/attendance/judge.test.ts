@@ -199,6 +199,24 @@ describe('days that are not due', () =>
 describe('field check-ins', () =>
   cases([
     [
+      "next morning's out does not turn them into a night of work",
+      ['field 16:00', 'field 18:00', 'out 2026-06-02 07:30'],
+      EVERYDAY,
+      {...clean, workedMin: 120},
+    ],
+    [
+      'nor is that out offered',
+      ['field 16:00', 'field 18:00'],
+      {...EVERYDAY, now: '2026-06-02 00:00'},
+      {openSince: null, over: true},
+    ],
+    [
+      'an in after one can be closed past midnight',
+      ['field 08:00', 'in 20:00', 'out 2026-06-02 01:00'],
+      EVERYDAY,
+      {...clean, workedMin: 1020},
+    ],
+    [
       'one alone is a field day with nothing missing',
       ['field 11:00 far'],
       {},
@@ -238,6 +256,21 @@ describe('field check-ins', () =>
 
 describe('leave and trips', () =>
   cases([
+    [
+      "leave counts in a first early shift that overlaps the last night's",
+      [],
+      {
+        ...TUESDAY,
+        rules: [
+          rule([
+            {startTime: '22:00', endTime: '08:00'},
+            {startTime: '04:00', effectiveFrom: '2026-06-02'},
+          ]),
+        ],
+        absences: [absence('leave', '2026-06-02 04:00', '2026-06-02 05:00')],
+      },
+      {leaveMin: 60},
+    ],
     [
       'an afternoon off moves the end before the break',
       ['in 09:00', 'out 12:00'],

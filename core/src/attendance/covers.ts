@@ -15,10 +15,12 @@ const leaveFirst = (a: Absence, b: Absence): number =>
 
 /** How approved leave and trips bear on one date. A minute that two cover counts once, as leave. */
 export function coverDay(workDate: WorkDate, owed: readonly Span[], facts: Facts): Covering {
+  // Where a rule changes, a shift can overlap its neighbour's and so reach past a line.
+  const start = Math.min(workDate.start, workDate.shift?.start ?? Infinity);
   const end = Math.max(workDate.end, workDate.shift?.end ?? 0);
   const knownUpTo = workDate.closure?.revision ?? Infinity;
   const touching = facts.absences.filter(
-    one => one.start < end && one.end > workDate.start && one.revision <= knownUpTo,
+    one => one.start < end && one.end > start && one.revision <= knownUpTo,
   );
   const covers: Cover[] = [];
   let remaining = owed;

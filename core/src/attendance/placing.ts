@@ -11,7 +11,7 @@ const AFTER_THE_IN_MS = 16 * HOUR;
 export interface Trail<P> {
   punches: P[];
   /** The start of a stretch that no out has closed, and the last instant at which one still may. */
-  open: {since: number; until: number} | null;
+  open: {since: number; until: number; clockedIn: boolean} | null;
   /** Up to here, the date before's stretch was still running. */
   takenUntil: number | null;
 }
@@ -69,8 +69,12 @@ export function placePunches<P extends PunchFact>(
       before.trail.open = null;
       before = undefined;
     }
-    if (punch.kind === 'in' || !started) {
-      trail.open ??= {since: punch.at, until: lastChanceToClose(workDate, punch.at)};
+    if (punch.kind === 'in' && !trail.open?.clockedIn) {
+      const until = lastChanceToClose(workDate, punch.at);
+      trail.open = {since: trail.open?.since ?? punch.at, until, clockedIn: true};
+    } else if (!started) {
+      // The day's last field check-in closes what its first opened, so nothing is left for a late out.
+      trail.open = {since: punch.at, until: workDate.end - 1, clockedIn: false};
     }
     started = true;
   }
