@@ -1,3 +1,4 @@
+import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool} from 'kysely';
 import {COLD_AFTER_MS} from '@workplace/core/customers';
 import {isOnTime, type CustomerReport, type Figures} from '@workplace/core/customers/tools';
@@ -30,6 +31,7 @@ function holdingsOn(
   reader: Reader,
   holders: string[],
   {start, end, zone}: Week,
+  idStart = '',
 ): Promise<Holding[]> {
   const now = Date.now();
   const today = instantAt(dateAt(now, zone), '00:00', zone);
@@ -48,6 +50,7 @@ function holdingsOn(
       ),
     ])
     .where('holder', 'in', holders)
+    .where('customerId', 'like', `${idStart}%`)
     .groupBy('ownerId')
     .execute();
 }
@@ -90,7 +93,12 @@ async function companyReport(
   week: Week,
 ): Promise<CustomerReport['company']> {
   const {companyId} = admin;
-  const holdings = await holdingsOn(reader, adminShelves(admin), week);
+  const holdings: Holding[] = [];
+  // A sixteenth at a time, so that a large company's count does not hold up punches.
+  for (const digit of '0123456789abcdef') {
+    await letOthersRun();
+    holdings.push(...(await holdingsOn(reader, adminShelves(admin), week, digit)));
+  }
   const everMembers = reader.sql
     .selectFrom('memberships')
     .select('userId')
