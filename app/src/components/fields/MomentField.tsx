@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {dateAt, instantAt, timeAt, toIso} from '@workplace/core/time';
 import {Stack} from '../Stack';
@@ -20,7 +21,7 @@ export function MomentField({value, onChange, zone, earliest, latest, ...frame}:
   return (
     <FieldFrame {...frame}>
       <Stack row>
-        <Stack grow>
+        <Stack grow style={styles.date}>
           <DateInput
             label={t('common.dateOf', {label})}
             error={error}
@@ -42,3 +43,7 @@ export function MomentField({value, onChange, zone, earliest, latest, ...frame}:
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  date: {flex: 1.3},
+});

@@ -76,6 +76,11 @@ function Drawing(props: PlaceMapProps & {extent: Extent; width: number}): ReactN
       name: site.name,
     }))
     .filter(({x, y, r}) => x + r > 0 && x - r < width && y + r > 0 && y - r < MAP_HEIGHT);
+  // A site at the edge keeps its whole name in sight.
+  const inView = ({x, y}: Point): Point => ({
+    x: Math.min(Math.max(x, PIN_WIDTH / 2), width - PIN_WIDTH / 2),
+    y: Math.min(y, MAP_HEIGHT - STOP_SIZE / 2),
+  });
   const me = position && {...pointOf(position), r: position.accuracyM * perMetre};
 
   return (
@@ -121,7 +126,7 @@ function Drawing(props: PlaceMapProps & {extent: Extent; width: number}): ReactN
           )}
         </Svg>
         {fences.map(({x, y, r, name}, index) => (
-          <Pin key={index} at={{x, y: y + Math.max(r, STOP_SIZE / 2) + space(3.5)}}>
+          <Pin key={index} at={inView({x, y: y + Math.max(r, STOP_SIZE / 2) + space(3.5)})}>
             <Text bold size="small" ink="good" numberOfLines={1} style={styles.siteName}>
               {name}
             </Text>
