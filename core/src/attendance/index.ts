@@ -4,6 +4,7 @@ export * from './facts';
 export * from './fence';
 export * from './judge';
 export * from './ledger';
+export {lastChanceToClose} from './placing';
 export * from './punch';
 export * from './refusals';
 export * from './rule';

@@ -22,7 +22,7 @@ const byTime = (a: PunchFact, b: PunchFact): number =>
   PUNCH_KINDS.indexOf(a.kind) - PUNCH_KINDS.indexOf(b.kind) ||
   (a.id < b.id ? -1 : 1);
 
-function lastChanceToClose({shift, end}: WorkDate, since: number): number {
+export function lastChanceToClose({shift, end}: WorkDate, since: number): number {
   // The shift outlasts the line only when an everyday date follows a night shift.
   return Math.max(
     end,

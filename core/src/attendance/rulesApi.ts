@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {byId, date, id, pageOf} from '../api/fields';
+import {byId, date, id, nothing, pageOf} from '../api/fields';
 import {routes} from '../api/route';
 import {personSchema} from '../companies';
 import {
@@ -22,6 +22,8 @@ export const ruleDetailSchema = ruleVersionSchema.extend({
   authors: z.array(personSchema),
   /** The company's closed months, in which nothing can change. */
   closedMonths: z.array(z.string()),
+  /** Put away by an admin, and followed by nobody. Its past days are still judged by it. */
+  retired: z.boolean(),
 });
 export type RuleDetail = z.infer<typeof ruleDetailSchema>;
 
@@ -48,6 +50,38 @@ export const rulesApi = routes({
     summary: 'Change a rule, or who follows it, from a date',
     params: byId,
     body: ruleInputSchema,
+    reply: ruleDetailSchema,
+  },
+  withdrawVersion: {
+    method: 'DELETE',
+    path: '/attendance/rules/:id/versions/:versionId',
+    access: 'admin',
+    summary: 'Call off a scheduled version, and the moves of members that it makes',
+    params: z.object({id, versionId: id}),
+    reply: ruleDetailSchema,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/attendance/rules/:id',
+    access: 'admin',
+    summary: 'Delete a rule that has not started',
+    params: byId,
+    reply: nothing,
+  },
+  retire: {
+    method: 'POST',
+    path: '/attendance/rules/:id/retire',
+    access: 'admin',
+    summary: 'Put away a rule that nobody follows. No figure changes',
+    params: byId,
+    reply: ruleDetailSchema,
+  },
+  restore: {
+    method: 'POST',
+    path: '/attendance/rules/:id/restore',
+    access: 'admin',
+    summary: 'Bring a retired rule back',
+    params: byId,
     reply: ruleDetailSchema,
   },
   preview: {

@@ -1,24 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
-import {attendanceApi, Rulebook, rulesApi, statisticsApi} from '@workplace/core/attendance';
+import {attendanceApi, rulesApi, statisticsApi} from '@workplace/core/attendance';
 import {companiesApi} from '@workplace/core/companies';
 import {icsOf} from '../support/ics';
 import {metresAway, OFFICE_RULE, testServer} from '../support/server';
+import {change, create, followed, rule} from './ruleSupport';
 
-const rule = fields => ({...OFFICE_RULE, ...fields});
-const create = (admin, fields) => admin.call(rulesApi.create, {body: rule(fields)});
-const change = (admin, id, fields) =>
-  admin.call(rulesApi.addVersion, {params: {id}, body: rule(fields)});
 const preview = (admin, ruleId, fields) =>
   admin.call(rulesApi.preview, {query: {ruleId}, body: rule(fields)});
-
-/** The names of the rules that a person follows on days of June. */
-async function followed(person, ...days) {
-  const query = {from: '2026-06-01', to: '2026-06-30'};
-  const {setup, assignments} = await person.call(attendanceApi.ledger, {query});
-  const timetable = new Rulebook(setup).timetable(assignments);
-  return days.map(day => timetable.on(`2026-06-${day}`).version.name);
-}
 
 describe('rules', () => {
   test('only the company’s own admins reach them', async () => {

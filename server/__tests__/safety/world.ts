@@ -85,6 +85,12 @@ export async function seedWorld() {
   await change(ann, {superiorId: removed.id});
   await make('rule', admin, '/attendance/rules', {...OFFICE_RULE, name: INTERNAL});
   await make('version', admin, '/attendance/rules/:id/versions', sent.rule, {id: ids.rule});
+  const scheduled = {...sent.rule, effectiveFrom: '2026-09-01'};
+  await make('scheduledVersion', admin, '/attendance/rules/:id/versions', scheduled, {
+    id: ids.rule,
+  });
+  await make('scheduledRule', admin, '/attendance/rules', {...scheduled, memberIds: [boss.id]});
+  await make('idleRule', admin, '/attendance/rules', {...sent.rule, memberIds: [removed.id]});
 
   const task = {
     assigneeId: ann.id,

@@ -45,7 +45,7 @@ export interface ClosureRow extends Closure {
 export interface AttendanceTables {
   /** `stamp` is random, so that a change that was rolled back is never mistaken for a later one. */
   attendanceRevisions: {companyId: string; revision: number; stamp: string};
-  rules: {id: string; companyId: string; isDefault: number};
+  rules: {id: string; companyId: string; isDefault: number; retiredAt: number | null};
   ruleVersions: {
     id: string;
     ruleId: string;
@@ -59,6 +59,7 @@ export interface AttendanceTables {
   ruleAssignments: Assignment & Owned;
   closures: ClosureRow;
   punches: PunchRow;
+  punchReviews: {punchId: string; reviewedBy: string; reviewedAt: number};
   absences: Absence & Owned;
   adjustments: AdjustmentRow;
 }

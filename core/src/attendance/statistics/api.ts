@@ -20,6 +20,12 @@ export const REVIEW_FLAGS = [
 ] as const satisfies readonly PunchFlag[];
 export type ReviewFlag = (typeof REVIEW_FLAGS)[number];
 
+/** `open` punches are yet to be marked as reviewed. */
+export const REVIEW_STATES = ['open', 'done'] as const;
+export type ReviewState = (typeof REVIEW_STATES)[number];
+
+export const MAX_REVIEWED_AT_ONCE = 1000;
+
 /** `month`, or `from` and `to`. */
 const teamQuery = z
   .object({month: month.optional(), from: date.optional(), to: date.optional(), ...paging})
@@ -52,16 +58,22 @@ export const todayRowSchema = z.object({
 });
 export type TodayRow = z.infer<typeof todayRowSchema>;
 
-export const flaggedPunchSchema = punchSchema.extend({person: personSchema, timeZone: z.string()});
-export type FlaggedPunch = z.infer<typeof flaggedPunchSchema>;
-
 const signed = z.object({by: personSchema, at: z.string()});
+
+export const flaggedPunchSchema = punchSchema.extend({
+  person: personSchema,
+  timeZone: z.string(),
+  reviewed: signed.nullable(),
+});
+export type FlaggedPunch = z.infer<typeof flaggedPunchSchema>;
 
 export const monthStatusSchema = z.object({
   month: z.string(),
   closed: z.boolean(),
   /** Whether everyone's last work date is over. Closing waits for it. */
   over: z.boolean(),
+  /** When that date ends for the last of them. A clock-in left open keeps it going some hours more. */
+  endsAt: z.string(),
   /** Undecided leave, trip and correction requests. Closing waits for them. */
   pending: z.array(
     z.object({
@@ -127,8 +139,20 @@ export const statisticsApi = routes({
     path: '/attendance/flagged',
     access: 'member',
     summary: "The team's flagged punches, the latest first",
-    query: dateRange.safeExtend({flag: z.enum(REVIEW_FLAGS).optional(), ...paging}),
+    query: dateRange.safeExtend({
+      flag: z.enum(REVIEW_FLAGS).optional(),
+      review: z.enum(REVIEW_STATES).optional(),
+      ...paging,
+    }),
     reply: pageOf(flaggedPunchSchema),
+  },
+  review: {
+    method: 'POST',
+    path: '/attendance/flagged/reviews',
+    access: 'admin',
+    summary: 'Mark flagged punches as reviewed, or take the mark off. No figure changes',
+    body: z.object({punchIds: z.array(id).min(1).max(MAX_REVIEWED_AT_ONCE), reviewed: z.boolean()}),
+    reply: nothing,
   },
   month: {
     method: 'GET',

@@ -24,7 +24,11 @@ test("closing waits for everyone's last work date, open clock-ins included", asy
   for (const time of ['2026-06-30 20:00', '2026-07-01 06:00', '2026-07-01 05:00-07:00']) {
     await server.at(time);
     expect(await admin.refusal(statisticsApi.close, JUNE)).toBe('409 monthNotOver');
-    expect(await admin.call(statisticsApi.month, JUNE)).toMatchObject({over: false, closed: false});
+    expect(await admin.call(statisticsApi.month, JUNE)).toMatchObject({
+      over: false,
+      closed: false,
+      endsAt: iso('2026-07-01 01:30-07:00'),
+    });
   }
   await server.at('2026-07-01 05:31-07:00');
   expect(await admin.call(statisticsApi.month, JUNE)).toMatchObject({

@@ -1,3 +1,4 @@
+import {refuse} from '@workplace/core';
 import type {CalendarEntry, RuleInput} from '@workplace/core/attendance';
 import type {MemberActor} from '../../accounts/actor';
 import {memberIdsOf} from '../../companies/queries';
@@ -21,10 +22,15 @@ export function saveVersion(
   return revisePolicy(tx, companyId, async (policy, revision) => {
     const {isDefault, everyone, moves} = await planChange(tx, policy, target, input, revision);
     if (isNew) {
+      // A rule outlives the version whose id it took, if that one is withdrawn.
       await tx.sql
         .insertInto('rules')
         .values({id: ruleId, companyId, isDefault: Number(isDefault)})
-        .execute();
+        .onConflict(clash => clash.doNothing())
+        .returning('id')
+        .executeTakeFirstOrThrow(() => refuse.idTaken());
+    } else {
+      await tx.sql.updateTable('rules').set({retiredAt: null}).where('id', '=', ruleId).execute();
     }
     await tx.sql
       .insertInto('ruleVersions')

@@ -9,24 +9,30 @@ import {dateAt} from '@workplace/core/time';
 import type {MemberActor} from '../../accounts/actor';
 import {peopleNamed} from '../../accounts/users';
 import type {Area} from '../../area';
-import {memberIdsOf} from '../../companies/queries';
 import type {Reader, Transaction} from '../../db/database';
 import {createOnce, found} from '../../db/records';
 import {policyOf, type Policy} from '../policy';
+import {assignedPeople} from './assigned';
 import {editCalendar, saveVersion} from './changes';
 import {followersOf, ruleIn} from './plan';
 import {previewChange} from './preview';
+import {deleteRule, isFollowed, setRetired, withdrawVersion} from './removal';
 
 const closedMonthsOf = (policy: Policy): string[] =>
   policy.rulebook.setup.closures.map(closure => closure.month);
 
 async function listRules(reader: Reader, companyId: string): Promise<RuleDetail[]> {
   const policy = await policyOf(reader, companyId);
-  const everyone = await memberIdsOf(reader, companyId);
   const all = policy.rulebook.setup.rules;
   const authorsOf = (rule: Rule): string[] => [...new Set(rule.versions.map(one => one.createdBy))];
   const personOf = await peopleNamed(reader, all.flatMap(authorsOf));
-  const assigned = everyone.filter(userId => policy.assignmentsOf(userId).length > 0);
+  const assigned = await assignedPeople(reader, companyId);
+  const putAway = await reader.sql
+    .selectFrom('rules')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('retiredAt', 'is not', null)
+    .execute();
   return all.map(rule => ({
     ...found(rule.versions.at(-1)),
     ...rule,
@@ -34,6 +40,8 @@ async function listRules(reader: Reader, companyId: string): Promise<RuleDetail[
     moves: assigned.flatMap(userId => movesOf(userId, policy.assignmentsOf(userId), rule.id)),
     authors: authorsOf(rule).map(personOf),
     closedMonths: closedMonthsOf(policy),
+    // Someone who rejoins the company is back on the rule that they had.
+    retired: putAway.some(({id}) => id === rule.id) && !isFollowed(policy, rule, assigned),
   }));
 }
 
@@ -73,6 +81,26 @@ export const rules: Area = {
     serve(rulesApi.addVersion, ({actor, params, body}) =>
       db.write(tx => addVersion(tx, actor, body, params.id)),
     );
+
+    serve(rulesApi.withdrawVersion, async ({actor: {companyId}, params: {id, versionId}}) => {
+      await db.write(tx => withdrawVersion(tx, companyId, id, versionId));
+      return showRule(db, companyId, id);
+    });
+
+    serve(rulesApi.remove, async ({actor: {companyId}, params}) => {
+      await db.write(tx => deleteRule(tx, companyId, params.id));
+      return {};
+    });
+
+    serve(rulesApi.retire, async ({actor: {companyId}, params}) => {
+      await db.write(tx => setRetired(tx, companyId, params.id, true));
+      return showRule(db, companyId, params.id);
+    });
+
+    serve(rulesApi.restore, async ({actor: {companyId}, params}) => {
+      await db.write(tx => setRetired(tx, companyId, params.id, false));
+      return showRule(db, companyId, params.id);
+    });
 
     serve(rulesApi.preview, ({actor, query, body}) => previewChange(db, actor, query.ruleId, body));
 

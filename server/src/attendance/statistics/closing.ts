@@ -9,6 +9,7 @@ import type {Reader, Transaction} from '../../db/database';
 import {publish} from '../../events/publish';
 import {loadFacts} from '../facts';
 import {policyOf, revisePolicy, type Policy} from '../policy';
+import {endOfRange} from '../rules/assigned';
 import {judgeAll} from './batches';
 import {rosterOf, wholeCompany} from './roster';
 
@@ -88,6 +89,7 @@ export async function readMonth(
     month,
     closed,
     over: closed || (await isOver(reader, policy, range)),
+    endsAt: toIso(await endOfRange(reader, policy, range)),
     pending: pending.map(({id, type, applicantId, approverId}) => ({
       id,
       type,

@@ -1,7 +1,7 @@
 import {statisticsApi} from '@workplace/core/attendance';
 import type {Area} from '../../area';
 import {closeMonth, readMonth, reopenMonth} from './closing';
-import {listFlagged} from './flagged';
+import {listFlagged, setReviewed} from './flagged';
 import {teamOf} from './roster';
 import {exportAttendance, exportPunches} from './sheets';
 import {readTable, readTrend} from './table';
@@ -26,6 +26,11 @@ export const statistics: Area = {
     serve(statisticsApi.flagged, async ({actor, query}) =>
       listFlagged(db, await teamOf(db, actor), query),
     );
+
+    serve(statisticsApi.review, async ({actor, body}) => {
+      await db.write(tx => setReviewed(tx, actor, body));
+      return {};
+    });
 
     serve(statisticsApi.month, ({actor, params}) => readMonth(db, actor.companyId, params.month));
 
