@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {readdir} from 'node:fs/promises';
+import http from 'node:http';
 import path from 'node:path';
 import {expect, test} from 'vitest';
 import {accountsApi} from '@workplace/core/accounts';
@@ -69,4 +70,28 @@ test('a repeated upload is stored once, and files that nothing holds are deleted
   await ann.call(accountsApi.updateMe, {body: {avatarUrl: null}});
   await server.cleanUp();
   expect(await stored()).toEqual([]);
+});
+
+test('senders that stall hold up no other upload, and leave nothing behind when they go', async () => {
+  const server = await testServer();
+  const [ann, bo] = [await server.person('Ann'), await server.person('Bo')];
+  const before = await readdir(server.dataDir, {recursive: true});
+  const headers = {
+    authorization: `Bearer ${bo.token}`,
+    'content-type': 'multipart/form-data; boundary=edge',
+    'content-length': MAX_MEDIA_BYTES,
+  };
+  const head = '--edge\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\n';
+  const stalled = Array.from({length: 5}, () =>
+    http.request(`${server.url}/media`, {method: 'POST', headers}).on('error', () => {}),
+  );
+  const most = Buffer.concat([Buffer.from(head), PNG], MAX_MEDIA_BYTES - 1);
+  await Promise.all(stalled.map(request => new Promise(sent => request.write(most, sent))));
+  const url = await ann.upload(Buffer.concat([PNG], MAX_MEDIA_BYTES));
+  stalled.forEach(request => request.destroy());
+  await server.stop();
+  const after = await readdir(server.dataDir, {recursive: true});
+  expect(after.filter(name => !before.includes(name))).toEqual([
+    path.join('media', url.slice(-36)),
+  ]);
 });

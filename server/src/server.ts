@@ -34,7 +34,11 @@ async function assemble(app: FastifyInstance, context: Context, webDir?: string)
   await describeApi(app);
   await serveEvents(app, context);
   await serveWebApp(app, webDir);
-  const serve = await makeServe(app, (token, language) => authenticate(context, token, language));
+  const serve = await makeServe(
+    app,
+    (token, language) => authenticate(context, token, language),
+    context.settings.dataDir,
+  );
   for (const area of areas) {
     await area.prepare?.(context);
     area.routes(serve, context);

@@ -10,7 +10,7 @@ import {attendanceApi, rulesApi} from '@workplace/core/attendance';
 import {companiesApi} from '@workplace/core/companies';
 import {customersApi} from '@workplace/core/customers';
 import {importApi} from '@workplace/core/customers/tools';
-import {mediaApi} from '@workplace/core/media';
+import {MAX_MEDIA_BYTES, mediaApi} from '@workplace/core/media';
 import {mailsTo, PNG, send, withPeople} from '../support/server';
 import {pngDeclaring, SHEET, workbookDeclaring, workbookWith} from './files';
 
@@ -111,6 +111,16 @@ test(
     expect((await admin.call(accountsApi.me)).name).toBe(admin.name);
   },
 );
+
+test('forty of the largest photos at once are all stored, in bounded memory', async () => {
+  const server = await start('local');
+  const ann = await server.person('Ann');
+  const before = await server.peakMb();
+  const bytes = Buffer.concat([PNG], MAX_MEDIA_BYTES);
+  const urls = await Promise.all(Array.from({length: 40}, () => ann.upload(bytes)));
+  expect((await server.peakMb()) - before).toBeLessThan(200);
+  expect((await ann.download(urls[39])).body.equals(bytes)).toBe(true);
+});
 
 test('at its most talkative, the log holds no token, code, position or search', async () => {
   const server = await start('serve');

@@ -1,5 +1,5 @@
 import multipart from '@fastify/multipart';
-import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
+import type {FastifyInstance, FastifyReply} from 'fastify';
 import type {z} from 'zod';
 import {
   errorSchema,
@@ -8,19 +8,13 @@ import {
   type Access,
   type Language,
   type ParsedOf,
-  type Refusal,
   type ReplyOf,
   type Route,
 } from '@workplace/core';
-import {mediaRefusals} from '@workplace/core/media';
 import type {Actor, MemberActor} from '../accounts/actor';
 import {addressOf, languageOfRequest, makeAdmit, type Authenticate} from './admission';
 import {InvalidInput} from './errors';
-
-export interface Upload {
-  name: string;
-  bytes: Buffer;
-}
+import {makeWithUpload, type Upload} from './uploads';
 
 type ActorFor<A extends Access> = A extends 'public'
   ? undefined
@@ -65,31 +59,11 @@ function parse(schema: z.ZodType | undefined, value: unknown, language: Language
   return result?.data;
 }
 
-/** Room for a form's boundaries and headers. */
-const FORM_BYTES = 64 * 1024;
-
-async function readUpload(request: FastifyRequest, limit: number): Promise<Upload> {
-  const tooLarge = (): Refusal => mediaRefusals.fileTooLarge({megabytes: limit / 1024 / 1024});
-  if (Number(request.headers['content-length']) > limit + FORM_BYTES) {
-    throw tooLarge();
-  }
-  // The library's own error for a file that it cut short does not always fire, so it is not used.
-  const options = {
-    limits: {fileSize: limit, files: 1, fields: 8, fieldSize: 1024},
-    throwFileSizeLimit: false,
-  };
-  const part = await request.file(options).catch(() => undefined);
-  const bytes = await part?.toBuffer().catch(() => undefined);
-  if (part?.file.truncated) {
-    throw tooLarge();
-  }
-  if (!part || !bytes) {
-    throw mediaRefusals.noFile();
-  }
-  return {name: part.filename, bytes};
-}
-
-export async function makeServe(app: FastifyInstance, authenticate: Authenticate): Promise<Serve> {
+export async function makeServe(
+  app: FastifyInstance,
+  authenticate: Authenticate,
+  dataDir: string,
+): Promise<Serve> {
   await app.register(multipart);
   // Input is parsed in the handler, where the caller's language is known.
   app.setValidatorCompiler(() => () => true);
@@ -100,6 +74,7 @@ export async function makeServe(app: FastifyInstance, authenticate: Authenticate
         JSON.stringify(schema.parse(data)),
   );
   const admit = makeAdmit(app, authenticate);
+  const withUpload = makeWithUpload(dataDir);
 
   return <R extends Route>(route: R, handle: (call: Call<R>) => Promise<ReplyOf<R>>) => {
     app.route({
@@ -123,13 +98,14 @@ export async function makeServe(app: FastifyInstance, authenticate: Authenticate
           params: parse(route.params, request.params, language),
           query: parse(route.query, request.query, language),
           body: parse(route.body, request.body, language),
-          file: route.uploadBytes ? await readUpload(request, route.uploadBytes) : undefined,
           actor: request.actor,
           language,
           address: () => addressOf(request),
           reply,
         };
-        return handle(call as unknown as Call<R>);
+        return route.uploadBytes
+          ? withUpload(request, route, file => handle({...call, file} as unknown as Call<R>))
+          : handle(call as unknown as Call<R>);
       },
     });
   };
