@@ -68,6 +68,23 @@ test('someone skips, joins later, is given a superior, and loses the company at 
   await phone.see('Nothing due today');
   await phone.seeNo('Ann Weber');
   expect(await admin.list(companiesApi.members)).toHaveLength(3);
+
+  await phone.menu('Join or create a company');
+  await phone.fill('Invite code', code);
+  await phone.tap('Join');
+  await phone.see('You were removed from this company.');
+  await desk.page.setViewportSize({width: 360, height: 740});
+  await desk.see('Removed people');
+  await desk.shot('members-with-removed');
+  await desk.tap(/Removed people/);
+  await desk.see('Allow back');
+  await desk.shot('removed-people');
+  expect(await desk.flaws()).toEqual([]);
+  await desk.tap('Allow back');
+  await desk.tap('Allow back');
+  await desk.see('Nobody is kept out');
+  await phone.tap('Join');
+  await expect.poll(() => admin.list(companiesApi.members)).toHaveLength(4);
 });
 
 test('the profile and language are kept, the app opens offline, and signing out forgets the account', async () => {

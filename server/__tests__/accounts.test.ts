@@ -65,6 +65,51 @@ describe('the real server', () => {
   });
 });
 
+describe("a stranger who knows a person's email", () => {
+  const ask = server => send(server, accountsApi.requestCode, {body: {email}});
+  const spareIn = mail => /\d{4}( \d{4}){3}/.exec(mail.text)[0];
+
+  /** Uses up every mail of the hour and every try of the day, from the person's own address. */
+  async function besieged() {
+    const server = await testServer({standIn: false});
+    for (let count = 0; count < 10; count++) {
+      await ask(server);
+      await Promise.all([1, 2, 3, 4, 5].map(() => verify(server, '000000')));
+    }
+    await Promise.all(Array.from({length: 60}, () => verify(server, '0'.repeat(16))));
+    return {server, mails: await mailsTo(server, email, 10)};
+  }
+
+  test('cannot keep them out, on a first device or on a second', async () => {
+    const {server, mails} = await besieged();
+    server.at('2026-05-29 19:59');
+    expect(await ask(server)).toMatchObject({status: 429, body: {code: 'tooManyCodes'}});
+    expect((await verify(server, spareIn(mails[3]))).body.user.email).toBe(email);
+
+    expect((await ask(server)).status).toBe(200);
+    const mail = (await mailsTo(server, email, 11)).at(-1);
+    expect(await verify(server, /\d{6}/.exec(mail.text)[0])).toMatchObject({
+      status: 429,
+      body: {fields: {code: expect.stringContaining('spare code')}},
+    });
+    expect((await verify(server, spareIn(mail))).status).toBe(200);
+  });
+
+  test('leaves spare codes that work once, for an hour and for that email alone', async () => {
+    const {server, mails} = await besieged();
+    const body = {email: 'bo@example.com', code: spareIn(mails[0])};
+    expect((await send(server, accountsApi.verify, {body})).status).toBe(400);
+    const replies = await Promise.all(mails.map(mail => verify(server, spareIn(mail))));
+    expect(replies.filter(reply => reply.status === 200)).toHaveLength(1);
+
+    server.at('2026-05-29 19:01');
+    await ask(server);
+    const last = (await mailsTo(server, email, 11)).at(-1);
+    server.at('2026-05-29 20:01');
+    expect((await verify(server, spareIn(last))).status).toBe(400);
+  });
+});
+
 describe('tokens', () => {
   test('an access token lasts fifteen minutes, across a restart', async () => {
     const server = await testServer();

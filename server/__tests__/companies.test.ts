@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {accountsApi} from '@workplace/core/accounts';
 import {companiesApi} from '@workplace/core/companies';
-import {testServer} from './support/server';
+import {iso, START, testServer} from './support/server';
 
 const about = (person, body) => ({params: {userId: person.id}, body});
 
@@ -82,4 +82,42 @@ test('removal takes effect at once, is announced, and frees those who reported t
   expect(await ann.refusal(companiesApi.members)).toBe('403 noCompany');
   expect((await bo.call(accountsApi.me)).superiorId).toBeNull();
   await expect.poll(() => events).toContainEqual({type: 'member.changed'});
+});
+
+test('someone who was removed joins again only once an admin allows it; a leaver just joins', async () => {
+  const server = await testServer();
+  const {admin, ann, bo, company} = await server.team(null);
+  await admin.call(companiesApi.removeMember, about(ann));
+  await bo.call(companiesApi.removeMember, about(bo));
+  await bo.call(companiesApi.join, {body: company});
+  expect(await ann.refusal(companiesApi.join, {body: company})).toBe('403 removedFromCompany');
+  const renewed = await admin.call(companiesApi.renewInviteCode);
+  expect(await ann.refusal(companiesApi.join, {body: renewed})).toBe('403 removedFromCompany');
+
+  const rival = await server.team(null);
+  await ann.call(companiesApi.join, {body: rival.company});
+  await rival.admin.call(companiesApi.readmit, about(ann));
+  await ann.call(companiesApi.removeMember, about(ann));
+  expect(await admin.list(companiesApi.removed)).toMatchObject([
+    {userId: ann.id, email: ann.email, removedAt: iso(START)},
+  ]);
+
+  await admin.call(companiesApi.readmit, about(ann));
+  expect(await admin.list(companiesApi.removed)).toEqual([]);
+  expect((await ann.call(accountsApi.me)).company).toBeNull();
+  expect((await ann.call(companiesApi.join, {body: renewed})).id).toBe(company.id);
+});
+
+test('someone who left before removals were recorded can still join after the upgrade', async () => {
+  const server = await testServer();
+  const {admin, ann, company} = await server.team(null);
+  await admin.call(companiesApi.removeMember, about(ann));
+  await server.context.db.write(async ({sql}) => {
+    await sql.schema.alterTable('memberships').dropColumn('barred').execute();
+    await sql.schema.dropTable('spareCodes').execute();
+    await sql.deleteFrom('migrations').where('name', '=', '0017-safe-defaults').execute();
+  });
+  await server.restart();
+  await ann.call(companiesApi.join, {body: company});
+  expect(await admin.list(companiesApi.members)).toHaveLength(3);
 });

@@ -3,7 +3,7 @@ import type {InputOf} from '@workplace/core';
 import {companiesApi, type Member} from '@workplace/core/companies';
 import {useMe} from 'store';
 import {reloadMe} from './accounts';
-import {fetchAll, STORED, write} from './api/queries';
+import {fetchAll, STORED, usePages, write, type ItemOf, type Pages} from './api/queries';
 
 /** Everyone in the user's company, by name. Empty without a company. */
 export function useMembers(): UseQueryResult<Member[]> {
@@ -37,3 +37,9 @@ export const updateMember = (
 
 export const removeMember = (userId: string): Promise<unknown> =>
   write('member', companiesApi.removeMember, {params: {userId}});
+
+export const useRemovedPeople = (enabled = true): Pages<ItemOf<typeof companiesApi.removed>> =>
+  usePages('member', companiesApi.removed, {query: {}}, {enabled});
+
+export const readmit = (userId: string): Promise<unknown> =>
+  write('member', companiesApi.readmit, {params: {userId}});

@@ -95,6 +95,26 @@ export const companiesApi = routes({
     params: byUser,
     reply: nothing,
   },
+  removed: {
+    method: 'GET',
+    path: '/members/removed',
+    access: 'admin',
+    summary: 'Those whom an admin removed and who cannot join again, by name',
+    query: z.object(paging),
+    reply: pageOf(
+      memberSchema
+        .pick({userId: true, name: true, email: true, avatarUrl: true})
+        .extend({removedAt: z.string()}),
+    ),
+  },
+  readmit: {
+    method: 'POST',
+    path: '/members/:userId/readmit',
+    access: 'admin',
+    summary: 'Let a removed person join again with the invite code',
+    params: byUser,
+    reply: nothing,
+  },
 });
 
 export const companyRefusals = refusals({
@@ -108,6 +128,12 @@ export const companyRefusals = refusals({
     field: 'inviteCode',
     en: 'No company has that invite code. Ask your admin for the current one.',
     zh: '邀请码不存在，请向管理员索取最新的邀请码。',
+  },
+  removedFromCompany: {
+    status: 403,
+    field: 'inviteCode',
+    en: 'You were removed from this company. Ask an admin to let you join again.',
+    zh: '你已被移出该公司，请联系管理员允许你重新加入。',
   },
   alreadyInCompany: {
     status: 409,

@@ -65,6 +65,8 @@ export function routeTable({ids, sent, files, company, inviteCode, ann, boss, ad
     ['GET /members', ownCompany, ann],
     ['PATCH /members/:userId', ownerOrAdmin, admin, {params: {userId}, body: {superiorId: boss.id}}],
     ['DELETE /members/:userId', ownerOrAdmin, admin, {params: {userId: spare.id}}],
+    ['GET /members/removed', ownAdmin, admin],
+    ['POST /members/:userId/readmit', ownerOrAdmin, admin, {params: {userId: spare.id}}],
 
     ['POST /punches', taken, ann, again('punch')],
     ['GET /punches', parties, boss, {query: {date, userId}}],

@@ -58,6 +58,7 @@ export const accounts: Area = {
     db.write(async ({sql}) => {
       await sql.deleteFrom('sessions').where('expiresAt', '<', Date.now()).execute();
       await sql.deleteFrom('signInCodes').where('expiresAt', '<', Date.now()).execute();
+      await sql.deleteFrom('spareCodes').where('expiresAt', '<', Date.now()).execute();
       await sql.deleteFrom('allowances').where('resetsAt', '<', Date.now()).execute();
     }),
 };

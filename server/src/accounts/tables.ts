@@ -15,6 +15,7 @@ export interface AccountTables {
   secrets: {name: string; value: string};
   users: UserRow;
   signInCodes: {email: string; hash: string; triesLeft: number; expiresAt: number};
+  spareCodes: {email: string; hash: string; expiresAt: number};
   sessions: {
     id: string;
     userId: string;

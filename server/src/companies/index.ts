@@ -1,6 +1,6 @@
 import {randomInt} from 'node:crypto';
 import type {SelectQueryBuilder} from 'kysely';
-import {refuse} from '@workplace/core';
+import {refuse, type Page} from '@workplace/core';
 import {
   companiesApi,
   companyRefusals,
@@ -15,8 +15,8 @@ import {mapPage, paged} from '../db/paging';
 import {createOnce} from '../db/records';
 import type {Tables} from '../db/schema';
 import {keepApart} from '../sample/apart';
-import {announceMembers, changeMember, endMembership, enrol} from './membership';
-import {membershipsIn, showCompany} from './queries';
+import {announceMembers, changeMember, endMembership, enrol, readmit} from './membership';
+import {barredFrom, membershipsIn, showCompany} from './queries';
 
 /** Without 0, O, 1, I and L, which are mistaken for one another. */
 const INVITE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
@@ -41,6 +41,18 @@ const membersIn = (
   membershipsIn(reader, companyId)
     .innerJoin('users', 'users.id', 'memberships.userId')
     .select(['userId', 'name', 'email', 'avatarUrl', 'role', 'superiorId', 'joinedAt']);
+
+const pageByName = <Row extends {name: string; userId: string}>(
+  people: SelectQueryBuilder<Tables, 'memberships' | 'users', Row>,
+  cursor: string | undefined,
+): Promise<Page<Row>> =>
+  paged(people, cursor, {
+    by: ['users.name', 'users.id'],
+    type: 'text',
+    direction: 'asc',
+    keyOf: row => [row.name, row.userId],
+    size: MEMBERS_PER_PAGE,
+  });
 
 const toMember = (row: MemberRow): Member => ({...row, joinedAt: toIso(row.joinedAt)});
 
@@ -96,13 +108,7 @@ export const companies: Area = {
     );
 
     serve(companiesApi.members, async ({actor, query}) => {
-      const page = await paged(membersIn(db, actor.companyId), query.cursor, {
-        by: ['users.name', 'users.id'],
-        type: 'text',
-        direction: 'asc',
-        keyOf: row => [row.name, row.userId],
-        size: MEMBERS_PER_PAGE,
-      });
+      const page = await pageByName(membersIn(db, actor.companyId), query.cursor);
       return mapPage(page, toMember);
     });
 
@@ -118,7 +124,20 @@ export const companies: Area = {
       if (actor.role !== 'admin' && userId !== actor.userId) {
         throw refuse.adminOnly();
       }
-      await db.write(tx => endMembership(tx, areas, actor.companyId, userId));
+      await db.write(tx => endMembership(tx, areas, actor, userId));
+      return {};
+    });
+
+    serve(companiesApi.removed, async ({actor, query}) => {
+      const people = barredFrom(db, actor.companyId)
+        .innerJoin('users', 'users.id', 'memberships.userId')
+        .select(['userId', 'name', 'email', 'avatarUrl', 'leftAt']);
+      const page = await pageByName(people, query.cursor);
+      return mapPage(page, row => ({...row, removedAt: toIso(Number(row.leftAt))}));
+    });
+
+    serve(companiesApi.readmit, async ({actor, params}) => {
+      await db.write(tx => readmit(tx, actor.companyId, params.userId));
       return {};
     });
   },

@@ -1,10 +1,18 @@
 import {randomUUID} from 'node:crypto';
 import {companyRefusals, type Role} from '@workplace/core/companies';
+import type {MemberActor} from '../accounts/actor';
 import type {Area} from '../area';
 import type {Transaction} from '../db/database';
 import {found} from '../db/records';
 import {publish} from '../events/publish';
-import {adminIdsOf, memberIdsOf, membershipOf, membershipsIn, requireMembers} from './queries';
+import {
+  adminIdsOf,
+  barredFrom,
+  memberIdsOf,
+  membershipOf,
+  membershipsIn,
+  requireMembers,
+} from './queries';
 import type {MembershipRow} from './tables';
 
 export async function announceMembers(tx: Transaction, companyId: string): Promise<void> {
@@ -25,6 +33,11 @@ export async function enrol(
   }
   if (held) {
     throw companyRefusals.alreadyInCompany();
+  }
+  if (
+    await barredFrom(tx, companyId).select('id').where('userId', '=', userId).executeTakeFirst()
+  ) {
+    throw companyRefusals.removedFromCompany();
   }
   await tx.sql
     .insertInto('memberships')
@@ -87,10 +100,11 @@ export async function changeMember(
   await announceMembers(tx, companyId);
 }
 
+/** Someone whom another person removes is barred; someone who leaves is not. */
 export async function endMembership(
   tx: Transaction,
   areas: readonly Area[],
-  companyId: string,
+  {companyId, userId: byId}: MemberActor,
   userId: string,
 ): Promise<void> {
   const member = await lockMember(tx, companyId, userId);
@@ -98,9 +112,25 @@ export async function endMembership(
   await announceMembers(tx, companyId);
   const at = Date.now();
   const memberships = tx.sql.updateTable('memberships');
-  await memberships.set({leftAt: at}).where('id', '=', member.id).execute();
+  await memberships
+    .set({leftAt: at, barred: Number(byId !== userId)})
+    .where('id', '=', member.id)
+    .execute();
   await memberships.set({superiorId: null}).where('superiorId', '=', userId).execute();
   for (const area of areas) {
     await area.onDeparture?.(tx, {companyId, userId, at});
   }
+}
+
+/** Lifts the bar. The person still chooses whether to come back, with the invite code. */
+export async function readmit(tx: Transaction, companyId: string, userId: string): Promise<void> {
+  const stay = await tx.sql
+    .updateTable('memberships')
+    .set({barred: 0})
+    .where('companyId', '=', companyId)
+    .where('userId', '=', userId)
+    .returning('id')
+    .executeTakeFirst();
+  found(stay);
+  await publish(tx, await adminIdsOf(tx, companyId), {type: 'member.changed'});
 }

@@ -16,6 +16,10 @@ const idsIn = async (query: Memberships): Promise<string[]> =>
 export const membershipsIn = (reader: Reader, companyId: string): Memberships =>
   current(reader).where('companyId', '=', companyId);
 
+/** The stays of those who were removed and may not join again. A person has at most one. */
+export const barredFrom = ({sql}: Reader, companyId: string): Memberships =>
+  sql.selectFrom('memberships').where('companyId', '=', companyId).where('barred', '=', 1);
+
 export const membershipOf = (reader: Reader, userId: string): Promise<MembershipRow | undefined> =>
   current(reader).selectAll().where('userId', '=', userId).executeTakeFirst();
 

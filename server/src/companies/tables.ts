@@ -1,3 +1,4 @@
+import type {Generated} from 'kysely';
 import type {Role} from '@workplace/core/companies';
 
 export interface CompanyRow {
@@ -21,5 +22,6 @@ export interface MembershipRow {
 
 export interface CompanyTables {
   companies: CompanyRow;
-  memberships: MembershipRow;
+  /** `barred` is 1 from an admin's removal of the person until an admin lets them join again. */
+  memberships: MembershipRow & {barred: Generated<number>};
 }

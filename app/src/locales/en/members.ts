@@ -18,7 +18,16 @@ export const members = {
   removing: {
     action: 'Remove from company',
     title: 'Remove {{name}}?',
-    hint: 'They lose access at once. Their attendance stays on record, and their company customers become unassigned. Replace the invite code too, or they can join again.',
+    hint: 'They lose access at once. Their attendance stays on record, and their company customers become unassigned. They cannot join again until an admin allows it.',
+  },
+  removed: {
+    title: 'Removed people',
+    hint: 'People whom an admin removes cannot join again until an admin allows it.',
+    empty: 'Nobody is kept out',
+    on: 'Removed {{date}}',
+    allow: 'Allow back',
+    allowTitle: 'Let {{name}} join again?',
+    allowHint: 'They can then enter the current invite code, and return as a member.',
   },
   leaving: {
     action: 'Leave company',

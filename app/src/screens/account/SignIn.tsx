@@ -7,6 +7,7 @@ import {useForm} from 'components/fields/useForm';
 import {Notice} from 'components/Notice';
 import {Text} from 'components/Text';
 import {EntryFrame} from 'layouts/EntryFrame';
+import {Failure} from 'lib/failure';
 import {showToast} from 'lib/toast';
 import {useAction} from 'lib/useAction';
 import {signIn} from 'services/accounts';
@@ -21,12 +22,20 @@ import {SampleOffer} from './components/SampleOffer';
 interface Sent {
   email: string;
   standIn: boolean;
+  /** Why no new mail was sent. An earlier one then holds a code that works. */
+  refusal?: string;
 }
 
-const requestCode = async (email: string): Promise<Sent> => ({
-  email,
-  ...(await call(accountsApi.requestCode, {body: {email}})),
-});
+async function requestCode(email: string): Promise<Sent> {
+  try {
+    return {email, ...(await call(accountsApi.requestCode, {body: {email}}))};
+  } catch (error) {
+    if (error instanceof Failure && error.code === 'tooManyCodes') {
+      return {email, standIn: false, refusal: error.message};
+    }
+    throw error;
+  }
+}
 
 function EmailStep({onSent}: {onSent(sent: Sent): void}): ReactNode {
   const {t} = useTranslation();
@@ -66,7 +75,7 @@ function EmailStep({onSent}: {onSent(sent: Sent): void}): ReactNode {
   );
 }
 
-function CodeStep({email, standIn, onBack}: Sent & {onBack(): void}): ReactNode {
+function CodeStep({email, standIn, refusal, onBack}: Sent & {onBack(): void}): ReactNode {
   const {t} = useTranslation();
   const form = useForm(accountsApi.verify.body, {
     initial: {email, code: ''},
@@ -74,8 +83,7 @@ function CodeStep({email, standIn, onBack}: Sent & {onBack(): void}): ReactNode 
   });
   useEffect(() => onBackButton(onBack), [onBack]);
   const resend = useAction(async () => {
-    await requestCode(email);
-    showToast(t('account.codeSent', {email}));
+    showToast((await requestCode(email)).refusal ?? t('account.codeSent', {email}));
   });
   const below = (
     <>
@@ -90,7 +98,7 @@ function CodeStep({email, standIn, onBack}: Sent & {onBack(): void}): ReactNode 
       {standIn ? (
         <Notice text={t('account.standIn', {code: STAND_IN_CODE})} />
       ) : (
-        <Text ink="muted">{t('account.codeSent', {email})}</Text>
+        <Text ink="muted">{refusal ?? t('account.codeSent', {email})}</Text>
       )}
       <TextField
         label={t('account.code')}

@@ -6,14 +6,15 @@ import {SearchBox} from 'components/fields/SearchBox';
 import {Row} from 'components/Row';
 import {ListScreen} from 'layouts/ListScreen';
 import {useScreens} from 'lib/navigation';
-import {useMembers} from 'services/members';
+import {useMembers, useRemovedPeople} from 'services/members';
 import {useMe} from 'store';
 import {InviteCard} from './components/InviteCard';
 
 export function MemberList(): ReactNode {
   const {t} = useTranslation();
   const screens = useScreens();
-  const {company} = useMe();
+  const {company, role} = useMe();
+  const removed = useRemovedPeople(role === 'admin').items;
   const query = useMembers();
   const [search, setSearch] = useState('');
   const wanted = search.trim().toLowerCase();
@@ -26,6 +27,14 @@ export function MemberList(): ReactNode {
         <>
           {company?.inviteCode ? (
             <InviteCard company={company.name} code={company.inviteCode} />
+          ) : null}
+          {role === 'admin' && removed?.length ? (
+            <Row
+              icon="account-off-outline"
+              title={t('members.removed.title')}
+              detail={t('members.removed.hint')}
+              onPress={() => screens.navigate('RemovedPeople')}
+            />
           ) : null}
           <SearchBox value={search} onChange={setSearch} />
         </>

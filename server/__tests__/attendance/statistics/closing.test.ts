@@ -101,6 +101,7 @@ test('closed figures never move, and what was held back counts on reopening', as
     'a late out past the line': () => ann.queued('out', '2026-07-01 02:00'),
     'a newcomer': () => server.person('Cy Novak', company),
     'a departure': () => remove(admin, bo),
+    'a lifted bar': () => admin.call(companiesApi.readmit, {params: {userId: bo.id}}),
     'a return': () => bo.call(companiesApi.join, {body: company}),
     'a restart': () => server.restart(),
   };

@@ -73,6 +73,7 @@ test('people appear in the months they worked, once, however often they joined',
   await server.at('2026-06-10 20:00');
   await remove(admin, bo);
   await server.at('2026-06-15 08:00');
+  await admin.call(companiesApi.readmit, {params: {userId: bo.id}});
   await bo.call(companiesApi.join, {body: company});
   await server.at('2026-06-30 20:00');
   await remove(admin, ann);

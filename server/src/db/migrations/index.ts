@@ -12,6 +12,7 @@ import {up as notes} from './0010-notes';
 import {up as learning} from './0011-learning';
 import {up as customerTools} from './0012-customer-tools';
 import {up as reviewsAndRetiredRules} from './0016-reviews-and-retired-rules';
+import {up as safeDefaults} from './0017-safe-defaults';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Record<string, (tx: Transaction) => Promise<void>> = {
@@ -28,4 +29,5 @@ export const migrations: Record<string, (tx: Transaction) => Promise<void>> = {
   '0011-learning': learning,
   '0012-customer-tools': customerTools,
   '0016-reviews-and-retired-rules': reviewsAndRetiredRules,
+  '0017-safe-defaults': safeDefaults,
 };

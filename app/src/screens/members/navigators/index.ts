@@ -1,11 +1,13 @@
 import type {AppArea} from 'layouts/area';
 import {MemberDetail} from '../MemberDetail';
 import {MemberList} from '../MemberList';
+import {RemovedPeople} from '../RemovedPeople';
 
 declare module 'lib/navigation' {
   interface ScreenParams {
     Members: undefined;
     Member: {userId: string};
+    RemovedPeople: undefined;
   }
 }
 
@@ -20,6 +22,7 @@ export const members: AppArea = {
       screens: {
         Members: {component: MemberList, path: 'members'},
         Member: {component: MemberDetail, path: 'members/:userId'},
+        RemovedPeople: {component: RemovedPeople, path: 'removed-people'},
       },
     },
   ],
