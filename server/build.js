@@ -8,6 +8,7 @@ await build({
   entryPoints: {
     workplace: path('src/cli.ts'),
     fileWriter: path('src/exports/fileWriter.ts'),
+    calendarReader: path('src/attendance/rules/ics/calendarReader.ts'),
     sample: path('src/learning/sample.mp3'),
   },
   loader: {'.mp3': 'copy'},

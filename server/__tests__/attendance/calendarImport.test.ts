@@ -5,7 +5,7 @@ import {testServer} from '../support/server';
 
 async function importer(rule) {
   const server = await testServer();
-  const {admin, ruleId} = await server.team(rule);
+  const {admin, ann, ruleId} = await server.team(rule);
   const input = bytes => ({params: {id: ruleId}, file: {name: 'holidays.ics', bytes}});
   const read = bytes => admin.call(rulesApi.readCalendar, input(bytes));
   const lines = async (...file) =>
@@ -15,6 +15,7 @@ async function importer(rule) {
   return {
     server,
     admin,
+    ann,
     read,
     lines,
     refusal: bytes => admin.refusal(rulesApi.readCalendar, input(bytes)),
@@ -178,6 +179,31 @@ test.each(['\n', '\r', '\r\r\n'])('folded lines that end in %j are read', async 
   const text = icsOf([allDay('New\r\n  Year', '20260101')]).toString();
   const {entries} = await read(Buffer.from(text.replaceAll('\r\n', ending)));
   expect(entries).toMatchObject([{name: 'New Year'}]);
+});
+
+test.each([
+  ['no line', ['', '']],
+  ['every line', ['  ', '  ']],
+  ['the folded lines', ['', ' \t']],
+])('a file with spaces at the end of %s is read', async (_, [padding, atFolds]) => {
+  const {read} = await importer();
+  const event = ['SUMM', ' ARY:Eve', 'DTSTART;VALUE=DA', ' TE:2026', ' 1231'];
+  const prose = ['SUMMARY:New ', ' Ye', ' ar', 'DTSTART:20260101'];
+  const text = icsOf([event.map(line => line + atFolds), prose]).toString();
+  const {entries} = await read(Buffer.from(text.replaceAll('\r\n', `${padding}\r\n`)));
+  expect(entries).toMatchObject([
+    {name: 'New Year', from: '2026-01-01'},
+    {name: 'Eve', from: '2026-12-31'},
+  ]);
+});
+
+test('a punch is answered while a large calendar is read, and files do not get mixed', async () => {
+  const {ann, read} = await importer();
+  const large = icsOf(Array(12_000).fill(allDay('Large', '20260101')));
+  const reading = Promise.all([large, icsOf([allDay('Small', '20260101')])].map(read));
+  const punched = ann.queued('in', '2026-05-29 19:00').then(() => 'punch');
+  expect(await Promise.race([reading, punched])).toBe('punch');
+  expect((await reading).map(({entries}) => entries[0].name)).toEqual(['Large', 'Small']);
 });
 
 test('an empty calendar is empty, and other files are refused with their cause', async () => {

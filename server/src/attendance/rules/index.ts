@@ -14,6 +14,7 @@ import {createOnce, found} from '../../db/records';
 import {policyOf, type Policy} from '../policy';
 import {assignedPeople} from './assigned';
 import {editCalendar, saveVersion} from './changes';
+import {readCalendar} from './ics';
 import {followersOf, ruleIn} from './plan';
 import {previewChange} from './preview';
 import {deleteRule, isFollowed, setRetired, withdrawVersion} from './removal';
@@ -107,10 +108,8 @@ export const rules: Area = {
     serve(rulesApi.readCalendar, async ({actor, params, file}) => {
       const policy = await policyOf(db, actor.companyId);
       const zone = found(ruleIn(policy, params.id).versions.at(-1)).timeZone;
-      // Most servers never read a calendar, so ical.js stays out of memory until one does.
-      const {readCalendar} = await import('./ics');
       const today = dateAt(Date.now(), zone);
-      return readCalendar(file.bytes, {zone, today, closedMonths: closedMonthsOf(policy)});
+      return readCalendar({bytes: file.bytes, zone, today, closedMonths: closedMonthsOf(policy)});
     });
 
     serve(rulesApi.setDates, async ({actor: {companyId}, params, body}) => {

@@ -1,6 +1,7 @@
 import {calendarRefusals} from '@workplace/core/attendance';
 import {isTimeZone} from '@workplace/core/time';
 import {ICAL, type Component} from './ical';
+import {linesOf} from './lines';
 
 /** A VEVENT with its dates as written: `YYYY-MM-DD`, or that with `THH:mm:ss` and perhaps `Z`. */
 export interface CalendarEvent {
@@ -20,20 +21,9 @@ export interface CalendarEvent {
   exceptDates: string[];
 }
 
-function decode(bytes: Buffer): string {
-  // A line may be folded in the middle of a character, so unfolding comes before decoding.
-  const unfolded = Buffer.from(bytes.toString('latin1').replace(/[\r\n]{1,3}[ \t]/g, ''), 'latin1');
+function parseCalendars(lines: readonly string[]): Component[] {
   try {
-    return new TextDecoder('utf-8', {fatal: true}).decode(unfolded);
-  } catch {
-    throw calendarRefusals.calendarEncoding();
-  }
-}
-
-function parseCalendars(text: string): Component[] {
-  const lines = text.split(/[\r\n]+/).map(line => line.trim());
-  try {
-    const parsed = ICAL.parse(lines.filter(Boolean).join('\n')) as unknown[];
+    const parsed = ICAL.parse(lines.join('\n')) as unknown[];
     const roots = (typeof parsed[0] === 'string' ? [parsed] : parsed) as unknown[][];
     return roots.map(root => new ICAL.Component(root)).filter(root => root.name === 'vcalendar');
   } catch {
@@ -49,18 +39,15 @@ const valuesOf = (component: Component, name: string): unknown[] =>
 const textsOf = (component: Component, name: string): string[] =>
   valuesOf(component, name).map(value => String(Array.isArray(value) ? value[0] : value));
 
-function toEvent(event: Component, calendar: Component, ruleZone: string): CalendarEvent {
+function toEvent(event: Component, calendarZone: string): CalendarEvent {
   const text = (name: string): string | undefined => textsOf(event, name)[0];
-  const zones = [
-    String(event.getFirstProperty('dtstart')?.getParameter('tzid') ?? ''),
-    ...textsOf(calendar, 'x-wr-timezone'),
-  ];
+  const ownZone = String(event.getFirstProperty('dtstart')?.getParameter('tzid') ?? '');
   return {
     uid: text('uid'),
     name: text('summary') ?? '',
     description: text('description') ?? '',
     cancelled: text('status')?.toUpperCase() === 'CANCELLED',
-    zone: zones.find(isTimeZone) ?? ruleZone,
+    zone: isTimeZone(ownZone) ? ownZone : calendarZone,
     start: text('dtstart'),
     end: text('dtend'),
     duration: text('duration'),
@@ -73,11 +60,12 @@ function toEvent(event: Component, calendar: Component, ruleZone: string): Calen
 
 /** Only events are read, so the dates that define a time zone are never taken for holidays. */
 export function readEvents(bytes: Buffer, ruleZone: string): CalendarEvent[] {
-  const calendars = parseCalendars(decode(bytes));
+  const calendars = parseCalendars(linesOf(bytes));
   if (calendars.length === 0) {
     throw calendarRefusals.notACalendar();
   }
-  return calendars.flatMap(calendar =>
-    calendar.getAllSubcomponents('vevent').map(event => toEvent(event, calendar, ruleZone)),
-  );
+  return calendars.flatMap(calendar => {
+    const zone = textsOf(calendar, 'x-wr-timezone').find(isTimeZone) ?? ruleZone;
+    return calendar.getAllSubcomponents('vevent').map(event => toEvent(event, zone));
+  });
 }
