@@ -64,7 +64,7 @@ test('acceptance check 8: Restart reopens an overdue task in one tap', async () 
   expect((await admin.call(tasksApi.read, task)).state).toBe('open');
 });
 
-test('a task is assigned, handed on and finished in Chinese on a small phone', async () => {
+test('a task is assigned, edited, handed on, finished and deleted in Chinese on a small phone', async () => {
   const {server, admin, ann} = await overdueTask();
   await admin.call(accountsApi.updateMe, {body: {name: 'Maximiliane Alexandra von Hohenzollern'}});
   const phone = await server.open(ann, {width: 360, height: 740, locale: 'zh-CN'});
@@ -77,6 +77,13 @@ test('a task is assigned, handed on and finished in Chinese on a small phone', a
   await phone.shot('task-zh-new');
   expect(await phone.flaws()).toEqual([]);
   await phone.tap('指派任务');
+  await phone.tap('编辑任务');
+  await phone.fill('说明', '先从上海仓库开始');
+  await phone.shot('task-zh-edit');
+  expect(await phone.flaws()).toEqual([]);
+  await phone.tap('保存');
+  await phone.see('指派人');
+  await phone.see('先从上海仓库开始');
   await phone.tap('改派');
   await phone.tap(/Ann Weber/);
   await phone.tap('更新进度');
@@ -93,4 +100,9 @@ test('a task is assigned, handed on and finished in Chinese on a small phone', a
   await phone.tap('标记为完成');
   await phone.see('100%');
   expect(await ann.list(tasksApi.list, {query: {state: 'done'}})).toHaveLength(1);
+  await phone.tap('删除任务');
+  await phone.shot('task-zh-delete');
+  await phone.tap('删除');
+  await phone.tap('已完成');
+  await phone.see('还没有完成的任务');
 });

@@ -55,6 +55,7 @@ export async function sampleParams(admin, employee, today) {
     Customer: await first(customersApi.list, {filter: 'due'}),
     Day: {...member, date: addDays(today, -1)},
     EditLearningItem: item,
+    EditTask: await first(tasksApi.list, {state: 'extensionRequested'}),
     FigureDays: {...month, figure: 'lateCount'},
     LearningItem: item,
     Member: member,

@@ -126,3 +126,44 @@ test('what a leaver assigned passes to their superior, and from them to an admin
   await admin.call(companiesApi.removeMember, {params: {userId: cy.id}});
   expect((await admin.call(api.approveExtension, task)).state).toBe('open');
 });
+
+test('the assigner edits a task, and only a new due time answers a request for more', async () => {
+  const {server, ann, bo, task} = await assigned();
+  await ann.call(api.requestExtension, {...task, body: MORE_TIME});
+  const {events} = await server.listen(ann);
+  const edit = dueAt => ({...task, body: {title: 'Count aisle 4', dueAt: iso(dueAt)}});
+  expect(await ann.refusal(api.update, edit(DUE))).toBe('403 assignerOnly');
+  expect(await bo.refusal(api.update, edit('2026-06-05 10:00'))).toBe('400 dueInThePast');
+  await bo.call(api.update, edit(DUE));
+  expect(await bo.call(api.update, edit(DUE))).toMatchObject({
+    title: 'Count aisle 4',
+    state: 'extensionRequested',
+  });
+  expect(await bo.call(api.update, edit('2026-06-10 10:00'))).toMatchObject({
+    state: 'open',
+    extension: null,
+    dueAt: iso('2026-06-10 10:00'),
+  });
+  const changed = 'Bo Chen changed “Count aisle 4”';
+  await expect
+    .poll(() => events.map(event => event.notice?.text.en))
+    .toEqual([changed, undefined, changed]);
+  await ann.call(api.setProgress, {...task, body: {progress: 100}});
+  expect(await bo.refusal(api.update, edit('2026-06-11 10:00'))).toBe('409 taskDone');
+});
+
+test('a deleted task leaves both people’s lists, even while progress is being saved', async () => {
+  const {server, ann, bo, task, listedUnder} = await assigned();
+  expect(await ann.refusal(api.remove, task)).toBe('403 assignerOnly');
+  const {events} = await server.listen(ann);
+  const [, progress] = await Promise.all([
+    bo.call(api.remove, task),
+    ann.send(api.setProgress, {...task, body: {progress: 50}}),
+  ]);
+  expect([200, 404]).toContain(progress.status);
+  expect([await listedUnder(ann), await listedUnder(bo), await todoOf(ann)]).toEqual([[], [], []]);
+  expect(await bo.refusal(api.remove, task)).toBe('404 notFound');
+  await expect
+    .poll(() => events.at(-1)?.notice)
+    .toMatchObject({text: {en: 'Bo Chen deleted “Count stock”'}, link: 'tasks'});
+});

@@ -66,6 +66,11 @@ export async function fillCompany(network) {
   const [lesson] = (await call(learningApi.list, {query: {track: 'coaching'}})).items;
   const week = {userId: adminId, from: addDays(today, -6), to: today};
   const record = async (route, body) => ({id: await create(route, body)});
+  const task = await record(tasksApi.create, {
+    assigneeId: userId,
+    title: 'Count the stock',
+    dueAt: toIso(Date.now() + DAY),
+  });
 
   return {
     Announcement: await record(announcementsApi.create, {title: 'Party', body: 'On the roof.'}),
@@ -81,6 +86,7 @@ export async function fillCompany(network) {
     }),
     Day: {date: today},
     EditLearningItem: {id: lesson.id},
+    EditTask: task,
     FigureDays: {...week, figure: 'workedMin'},
     LearningItem: {id: lesson.id},
     Member: {userId},
@@ -93,10 +99,6 @@ export async function fillCompany(network) {
     Report: await record(reportsApi.save, {type: 'daily', periodStart: today, done: 'Calls'}),
     Rule: {ruleId},
     RuleCalendar: {ruleId},
-    Task: await record(tasksApi.create, {
-      assigneeId: userId,
-      title: 'Count the stock',
-      dueAt: toIso(Date.now() + DAY),
-    }),
+    Task: task,
   };
 }

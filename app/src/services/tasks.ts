@@ -4,7 +4,9 @@ import {tasksApi, type Task, type TaskRuling, type TaskState} from '@workplace/c
 import {MINUTE} from '@workplace/core/time';
 import {setReply, usePages, useReply, write, type Pages} from './api/queries';
 
-type Body<Name extends 'create' | 'requestExtension'> = InputOf<(typeof tasksApi)[Name]>['body'];
+type Body<Name extends 'create' | 'update' | 'requestExtension'> = InputOf<
+  (typeof tasksApi)[Name]
+>['body'];
 
 /** A task goes overdue without any event. */
 const WATCHED = {refetchInterval: MINUTE};
@@ -28,6 +30,12 @@ function show(task: Task): Task {
 
 export const createTask = (body: Body<'create'>): Promise<Task> =>
   write('task', tasksApi.create, {body}).then(show);
+
+export const updateTask = (id: string, body: Body<'update'>): Promise<Task> =>
+  write('task', tasksApi.update, {params: {id}, body}).then(show);
+
+export const deleteTask = (id: string): Promise<unknown> =>
+  write('task', tasksApi.remove, {params: {id}});
 
 export const setTaskProgress = (id: string, progress: number): Promise<Task> =>
   write('task', tasksApi.setProgress, {params: {id}, body: {progress}}).then(show);

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {byId, id, instant, pageOf, paging, requiredText, text} from '../api/fields';
+import {byId, id, instant, nothing, pageOf, paging, requiredText, text} from '../api/fields';
 import {refusals} from '../api/refusal';
 import {routes} from '../api/route';
 import {personSchema} from '../companies';
@@ -50,6 +50,9 @@ export type Task = z.infer<typeof taskSchema>;
 export const TASK_RULINGS = ['approveExtension', 'rejectExtension', 'restart'] as const;
 export type TaskRuling = (typeof TASK_RULINGS)[number];
 
+const content = z.object({title: requiredText(200), detail: text(5000).nullish(), dueAt: instant});
+export type TaskContent = z.infer<typeof content>;
+
 const onTask = {method: 'POST', access: 'member', params: byId, reply: taskSchema} as const;
 
 export const tasksApi = routes({
@@ -58,13 +61,7 @@ export const tasksApi = routes({
     path: '/tasks',
     access: 'member',
     summary: 'Assign a task to a member',
-    body: z.object({
-      id: id.optional(),
-      assigneeId: id,
-      title: requiredText(200),
-      detail: text(5000).nullish(),
-      dueAt: instant,
-    }),
+    body: content.extend({id: id.optional(), assigneeId: id}),
     reply: taskSchema,
   },
   list: {
@@ -83,6 +80,20 @@ export const tasksApi = routes({
     reply: z.object({overdue: z.int(), extensionRequested: z.int(), waiting: z.int()}),
   },
   read: {...onTask, method: 'GET', path: '/tasks/:id', summary: 'One task'},
+  update: {
+    ...onTask,
+    method: 'PUT',
+    path: '/tasks/:id',
+    summary: 'Replace the title, details and due date of an unfinished task (assigner)',
+    body: content,
+  },
+  remove: {
+    ...onTask,
+    method: 'DELETE',
+    path: '/tasks/:id',
+    summary: 'Delete a task (assigner)',
+    reply: nothing,
+  },
   setProgress: {
     ...onTask,
     method: 'PATCH',

@@ -147,6 +147,8 @@ export function routeTable({ids, sent, files, company, inviteCode, ann, boss, ad
     ['POST /tasks/:id/extension/reject', parties, boss, on('askedTask')],
     ['POST /tasks/:id/restart', parties, boss, on('lateTask')],
     ['POST /tasks/:id/assign', parties, boss, on('task', {assigneeId: admin.id})],
+    ['PUT /tasks/:id', parties, boss, on('task', {title: PRIVATE, dueAt: later})],
+    ['DELETE /tasks/:id', parties, boss, on('lateTask')],
 
     ['POST /reports', takenMember, ann, {body: {...sent.report, plan: PRIVATE}}],
     ['GET /reports', ownCompany, boss, {query: {list: 'received'}}],

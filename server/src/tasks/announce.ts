@@ -6,6 +6,8 @@ import type {TaskRow} from './tables';
 
 export const NEWS = {
   assigned: {en: '{name} assigned you “{title}”', zh: '{name}给你指派了任务“{title}”'},
+  edited: {en: '{name} changed “{title}”', zh: '{name}修改了任务“{title}”'},
+  deleted: {en: '{name} deleted “{title}”', zh: '{name}删除了任务“{title}”'},
   takenAway: {en: '{name} gave “{title}” to someone else', zh: '{name}已将“{title}”改派给他人'},
   done: {en: '{name} finished “{title}”', zh: '{name}已完成“{title}”'},
   reopened: {en: '{name} reopened “{title}”', zh: '{name}重新打开了“{title}”'},
@@ -38,7 +40,7 @@ export async function announce(tx: Transaction, row: TaskRow, banner?: Banner): 
   const parties = [assignerId, assigneeId];
   if (banner) {
     const text = fill(NEWS[banner.news], {name: banner.name, title});
-    const link = parties.includes(banner.toId) ? `tasks/${id}` : 'tasks';
+    const link = ['deleted', 'takenAway'].includes(banner.news) ? 'tasks' : `tasks/${id}`;
     await publish(tx, [banner.toId], {
       type: 'task.changed',
       id,

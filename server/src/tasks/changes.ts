@@ -1,102 +1,19 @@
 import type {ParsedOf} from '@workplace/core';
 import {companyRefusals} from '@workplace/core/companies';
-import {FINISHED, taskRefusals, taskState, type tasksApi} from '@workplace/core/tasks';
+import {FINISHED, taskRefusals, type tasksApi} from '@workplace/core/tasks';
 import type {MemberActor} from '../accounts/actor';
 import {holdMembers} from '../companies/membership';
-import {membershipsIn, requireMembers} from '../companies/queries';
-import {countOf} from '../db/counting';
+import {membersAmong, requireMembers} from '../companies/queries';
 import type {Transaction} from '../db/database';
 import {createOnce, found} from '../db/records';
 import {announce, type News} from './announce';
 import {tasksOf} from './queries';
+import {NO_EXTENSION, requireFuture, type Step} from './steps';
 import type {TaskRow} from './tables';
-
-/** One thing that a party may do. `apply` throws where the task's state does not allow it. */
-export interface Step {
-  by: 'assignerId' | 'assigneeId';
-  apply(task: TaskRow, now: number): {set: Partial<TaskRow>; news?: News};
-}
-
-export const NO_EXTENSION = {newDue: null, extensionReason: null, extensionAskedAt: null};
-
-function requireOverdue(task: TaskRow, now: number): void {
-  const state = taskState(task, now);
-  if (state !== 'overdue') {
-    throw state === 'extensionRequested'
-      ? taskRefusals.extensionWaiting()
-      : taskRefusals.notOverdue();
-  }
-}
-
-/** Returns the date asked for. */
-function requireExtension({newDue}: TaskRow): number {
-  if (newDue === null) {
-    throw taskRefusals.noExtension();
-  }
-  return newDue;
-}
-
-export const setProgress = (progress: number): Step => ({
-  by: 'assigneeId',
-  apply(task) {
-    const wasDone = task.progress === FINISHED;
-    return progress === FINISHED
-      ? {set: {progress, ...NO_EXTENSION}, news: wasDone ? undefined : 'done'}
-      : {set: {progress}, news: wasDone ? 'reopened' : undefined};
-  },
-});
-
-export const requestExtension = (newDue: number, extensionReason: string): Step => ({
-  by: 'assigneeId',
-  apply(task, now) {
-    requireOverdue(task, now);
-    if (newDue <= now) {
-      throw taskRefusals.newDueInThePast();
-    }
-    return {set: {newDue, extensionReason, extensionAskedAt: now}, news: 'extensionAsked'};
-  },
-});
-
-export const approveExtension: Step = {
-  by: 'assignerId',
-  apply: task => ({
-    set: {...NO_EXTENSION, dueAt: requireExtension(task)},
-    news: 'extensionApproved',
-  }),
-};
-
-export const rejectExtension: Step = {
-  by: 'assignerId',
-  apply(task) {
-    requireExtension(task);
-    return {set: NO_EXTENSION, news: 'extensionRejected'};
-  },
-};
-
-export const restart: Step = {
-  by: 'assignerId',
-  apply(task, now) {
-    requireOverdue(task, now);
-    return {set: {dueAt: now + task.durationMs}, news: 'restarted'};
-  },
-};
-
-export const reassign = (assigneeId: string): Step => ({
-  by: 'assignerId',
-  apply(task) {
-    if (task.progress === FINISHED) {
-      throw taskRefusals.taskDone();
-    }
-    return assigneeId === task.assigneeId
-      ? {set: {assigneeId}}
-      : {set: {assigneeId, ...NO_EXTENSION}, news: 'assigned'};
-  },
-});
 
 async function areMembers(tx: Transaction, task: TaskRow): Promise<boolean> {
   const parties = [...new Set([task.assignerId, task.assigneeId])];
-  const members = membershipsIn(tx, task.companyId).where('userId', 'in', parties);
-  return (await countOf(members)) === parties.length;
+  return (await membersAmong(tx, task.companyId, parties)).length === parties.length;
 }
 
 export async function saveTask(tx: Transaction, row: TaskRow): Promise<TaskRow> {
@@ -114,11 +31,12 @@ const tell = (
 ): Promise<void> =>
   announce(tx, row, news && toId !== actor.userId ? {toId, news, name: actor.name} : undefined);
 
-export async function takeStep(
+/** A task in which the actor has this part. Nobody else changes it before `tx` ends. */
+async function claim(
   tx: Transaction,
   actor: MemberActor,
   id: string,
-  {by, apply}: Step,
+  by: Step['by'],
 ): Promise<TaskRow> {
   await holdMembers(tx, actor.companyId);
   await tx.lock(id);
@@ -126,6 +44,22 @@ export async function takeStep(
   if (task[by] !== actor.userId) {
     throw by === 'assignerId' ? taskRefusals.assignerOnly() : taskRefusals.assigneeOnly();
   }
+  return task;
+}
+
+export async function deleteTask(tx: Transaction, actor: MemberActor, id: string): Promise<void> {
+  const task = await claim(tx, actor, id, 'assignerId');
+  await tx.sql.deleteFrom('tasks').where('id', '=', id).execute();
+  await tell(tx, actor, task, task.assigneeId, task.progress < FINISHED ? 'deleted' : undefined);
+}
+
+export async function takeStep(
+  tx: Transaction,
+  actor: MemberActor,
+  id: string,
+  {by, apply}: Step,
+): Promise<TaskRow> {
+  const task = await claim(tx, actor, id, by);
   const {set, news} = apply(task, Date.now());
   const row = {...task, ...set};
   // Nobody would answer for a task that was reopened after its assigner had left.
@@ -154,9 +88,7 @@ export async function createTask(
     async create(id) {
       const createdAt = Date.now();
       const dueAt = Date.parse(input.dueAt);
-      if (dueAt <= createdAt) {
-        throw taskRefusals.dueInThePast();
-      }
+      requireFuture(dueAt, createdAt);
       await requireMembers(tx, companyId, [assignerId, input.assigneeId]);
       const row: TaskRow = {
         ...input,

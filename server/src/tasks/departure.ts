@@ -3,8 +3,9 @@ import type {Departure} from '../area';
 import {membershipsIn} from '../companies/queries';
 import type {Transaction} from '../db/database';
 import {announce} from './announce';
-import {NO_EXTENSION, saveTask} from './changes';
+import {saveTask} from './changes';
 import {tasksOf, unfinished} from './queries';
+import {NO_EXTENSION} from './steps';
 
 /** The leaver's direct superior, else the longest-serving admin. */
 async function heirOf(tx: Transaction, {companyId, userId, at}: Departure): Promise<string> {

@@ -4,20 +4,21 @@ import type {Area} from '../area';
 import {countOf} from '../db/counting';
 import {mapPage, paged} from '../db/paging';
 import {found} from '../db/records';
-import * as changes from './changes';
+import {createTask, deleteTask, takeStep} from './changes';
 import {handOver} from './departure';
 import {inState, presenterFor, tasksOf, toAnswer, toWorkOn} from './queries';
 import {taskReminders} from './reminders';
+import * as steps from './steps';
 import type {TaskRow} from './tables';
 
 export const tasks: Area = {
   routes(serve, {db}) {
     const show = async (row: TaskRow): Promise<Task> => (await presenterFor(db, [row]))(row);
-    const take = (actor: MemberActor, id: string, step: changes.Step): Promise<Task> =>
-      db.write(tx => changes.takeStep(tx, actor, id, step)).then(show);
+    const take = (actor: MemberActor, id: string, step: steps.Step): Promise<Task> =>
+      db.write(tx => takeStep(tx, actor, id, step)).then(show);
 
     serve(tasksApi.create, ({actor, body}) =>
-      db.write(tx => changes.createTask(tx, actor, body)).then(show),
+      db.write(tx => createTask(tx, actor, body)).then(show),
     );
 
     serve(tasksApi.list, async ({actor, query: {state, cursor}}) => {
@@ -46,20 +47,27 @@ export const tasks: Area = {
       tasksOf(db, actor).selectAll().where('id', '=', id).executeTakeFirst().then(found).then(show),
     );
 
+    serve(tasksApi.update, ({actor, params, body}) => take(actor, params.id, steps.edit(body)));
+
+    serve(tasksApi.remove, async ({actor, params}) => {
+      await db.write(tx => deleteTask(tx, actor, params.id));
+      return {};
+    });
+
     serve(tasksApi.setProgress, ({actor, params, body}) =>
-      take(actor, params.id, changes.setProgress(body.progress)),
+      take(actor, params.id, steps.setProgress(body.progress)),
     );
 
     serve(tasksApi.requestExtension, ({actor, params, body}) =>
-      take(actor, params.id, changes.requestExtension(Date.parse(body.newDue), body.reason)),
+      take(actor, params.id, steps.requestExtension(Date.parse(body.newDue), body.reason)),
     );
 
     for (const ruling of TASK_RULINGS) {
-      serve(tasksApi[ruling], ({actor, params}) => take(actor, params.id, changes[ruling]));
+      serve(tasksApi[ruling], ({actor, params}) => take(actor, params.id, steps[ruling]));
     }
 
     serve(tasksApi.reassign, ({actor, params, body}) =>
-      take(actor, params.id, changes.reassign(body.assigneeId)),
+      take(actor, params.id, steps.reassign(body.assigneeId)),
     );
   },
 

@@ -3,6 +3,9 @@ export const tasks = {
   task: 'Task',
   add: 'New task',
   assign: 'Assign task',
+  edit: 'Edit task',
+  delete: 'Delete task',
+  deleteHint: '“{{title}}” and its progress will be deleted for good.',
   tabs: {open: 'Open', overdue: 'Overdue', extensionRequested: 'Extensions', done: 'Done'},
   states: {
     open: 'Open',
@@ -41,6 +44,7 @@ export const tasks = {
     ask: 'Request extension',
     send: 'Send request',
     waiting: 'Waiting for {{name}} to answer.',
+    answeredByEdit: 'Changing the due time also closes the request for more time.',
     passed: 'That date has passed too. Reject the request, then restart the task.',
   },
   restartHint: 'Restart grants as much time as the task first had. New due: {{when}}.',

@@ -3,6 +3,9 @@ export const tasks = {
   task: '任务详情',
   add: '新建任务',
   assign: '指派任务',
+  edit: '编辑任务',
+  delete: '删除任务',
+  deleteHint: '“{{title}}”及其进度将被永久删除。',
   tabs: {open: '进行中', overdue: '已逾期', extensionRequested: '延期申请', done: '已完成'},
   states: {open: '进行中', overdue: '已逾期', extensionRequested: '申请延期中', done: '已完成'},
   empty: {
@@ -33,6 +36,7 @@ export const tasks = {
     ask: '申请延期',
     send: '提交申请',
     waiting: '等待{{name}}处理。',
+    answeredByEdit: '修改截止时间后，待处理的延期申请将随之关闭。',
     passed: '申请的日期也已过去。请先驳回申请，再重启任务。',
   },
   restartHint: '重启后将按最初的时长重新计算，于 {{when}} 截止。',

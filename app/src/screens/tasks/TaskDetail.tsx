@@ -4,14 +4,19 @@ import type {Task, TaskRuling} from '@workplace/core/tasks';
 import {Button} from 'components/Button';
 import {Stack} from 'components/Stack';
 import {Screen} from 'layouts/Screen';
-import type {ScreenProps} from 'lib/navigation';
+import {useScreens, type ScreenProps} from 'lib/navigation';
 import {useAction} from 'lib/useAction';
 import {ruleOnTask, useTask} from 'services/tasks';
 import {useMe} from 'store';
 import {TaskFacts} from './components/TaskFacts';
-import {ExtensionSheet, ProgressSheet, ReassignSheet} from './components/TaskSheets';
+import {DeleteSheet, ExtensionSheet, ProgressSheet, ReassignSheet} from './components/TaskSheets';
 
-const SHEETS = {progress: ProgressSheet, extension: ExtensionSheet, reassign: ReassignSheet};
+const SHEETS = {
+  progress: ProgressSheet,
+  extension: ExtensionSheet,
+  reassign: ReassignSheet,
+  delete: DeleteSheet,
+};
 type SheetName = keyof typeof SHEETS;
 
 function RulingButton({id, ruling}: {id: string; ruling: TaskRuling}): ReactNode {
@@ -39,6 +44,7 @@ function rulingsFor({state}: Task): TaskRuling[] {
 
 export function TaskDetail({route}: ScreenProps<'Task'>): ReactNode {
   const {t} = useTranslation();
+  const screens = useScreens();
   const me = useMe();
   const query = useTask(route.params.id);
   const [sheet, setSheet] = useState<SheetName>();
@@ -48,6 +54,7 @@ export function TaskDetail({route}: ScreenProps<'Task'>): ReactNode {
   }
   const isAssigner = task.assignerId === me.id;
   const isAssignee = task.assigneeId === me.id;
+  const mayEdit = isAssigner && task.state !== 'done';
   const rulings = isAssigner ? rulingsFor(task) : [];
   const OpenSheet = sheet && SHEETS[sheet];
   const footer = (isAssignee || rulings.length > 0) && (
@@ -74,9 +81,24 @@ export function TaskDetail({route}: ScreenProps<'Task'>): ReactNode {
     </Stack>
   );
   return (
-    <Screen title={t('tasks.task')} query={query} footer={footer}>
+    <Screen
+      title={t('tasks.task')}
+      query={query}
+      actions={[
+        mayEdit && {
+          icon: 'pencil-outline',
+          label: t('tasks.edit'),
+          onPress: () => screens.navigate('EditTask', {id: task.id}),
+        },
+        isAssigner && {
+          icon: 'delete-outline',
+          label: t('tasks.delete'),
+          onPress: () => setSheet('delete'),
+        },
+      ]}
+      footer={footer}>
       <TaskFacts task={task} />
-      {isAssigner && task.state !== 'done' && (
+      {mayEdit && (
         <Button
           kind="plain"
           icon="account-switch-outline"

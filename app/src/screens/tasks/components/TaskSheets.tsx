@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {FINISHED, tasksApi, type Task} from '@workplace/core/tasks';
 import {dateAt} from '@workplace/core/time';
 import {Button} from 'components/Button';
+import {ConfirmSheet} from 'components/ConfirmSheet';
 import {useMemberOptions} from 'components/fields/MemberField';
 import {MomentField} from 'components/fields/MomentField';
 import {OptionSheet} from 'components/fields/OptionSheet';
@@ -11,8 +12,9 @@ import {TextField} from 'components/fields/TextField';
 import {useForm} from 'components/fields/useForm';
 import {Sheet} from 'components/Sheet';
 import {Stack} from 'components/Stack';
+import {useScreens} from 'lib/navigation';
 import {useAction} from 'lib/useAction';
-import {reassignTask, requestExtension, setTaskProgress} from 'services/tasks';
+import {deleteTask, reassignTask, requestExtension, setTaskProgress} from 'services/tasks';
 import {useZone} from 'store';
 import {proposedDue} from '../proposedDue';
 
@@ -94,6 +96,21 @@ export function ReassignSheet({task, onClose}: Props): ReactNode {
       options={options}
       chosen={[task.assigneeId]}
       onPick={reassign.run}
+      onClose={onClose}
+    />
+  );
+}
+
+export function DeleteSheet({task: {id, title}, onClose}: Props): ReactNode {
+  const {t} = useTranslation();
+  const screens = useScreens();
+  return (
+    <ConfirmSheet
+      danger
+      title={t('tasks.delete')}
+      message={t('tasks.deleteHint', {title})}
+      confirmLabel={t('common.delete')}
+      onConfirm={() => deleteTask(id).then(screens.goBack)}
       onClose={onClose}
     />
   );

@@ -1,5 +1,6 @@
 import type {AppArea} from 'layouts/area';
 import {useTaskCounts} from 'services/tasks';
+import {EditTask} from '../EditTask';
 import {NewTask} from '../NewTask';
 import {TaskDetail} from '../TaskDetail';
 import {TaskList} from '../TaskList';
@@ -9,6 +10,7 @@ declare module 'lib/navigation' {
     Tasks: undefined;
     Task: {id: string};
     NewTask: undefined;
+    EditTask: {id: string};
   }
 }
 
@@ -27,6 +29,7 @@ export const tasks: AppArea = {
         Tasks: {component: TaskList, path: 'tasks'},
         NewTask: {component: NewTask, path: 'tasks/new'},
         Task: {component: TaskDetail, path: 'tasks/:id'},
+        EditTask: {component: EditTask, path: 'tasks/:id/edit'},
       },
     },
   ],
