@@ -9,6 +9,7 @@ await build({
     workplace: path('src/cli.ts'),
     fileWriter: path('src/exports/fileWriter.ts'),
     calendarReader: path('src/attendance/rules/ics/calendarReader.ts'),
+    readerThread: path('src/db/readerThread.js'),
     sample: path('src/learning/sample.mp3'),
   },
   loader: {'.mp3': 'copy'},

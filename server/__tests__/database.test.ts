@@ -1,3 +1,4 @@
+import {sql as raw} from 'kysely';
 import {expect, test} from 'vitest';
 import {testServer} from './support/server';
 
@@ -31,4 +32,19 @@ test('a database from a newer release is refused', async () => {
     sql.insertInto('migrations').values({name: '9999-future'}).execute(),
   );
   await expect(server.restart()).rejects.toThrow(/newer Workplace/);
+});
+
+test('a long read aside sees what is committed, lets timers run, and outlives a faulty query', async () => {
+  const server = await testServer();
+  const {aside} = server.context.db;
+  await server.person('Ann');
+  await expect(raw`select * from nowhere`.execute(aside.sql)).rejects.toThrow(/nowhere/);
+  let waited = false;
+  setImmediate(() => (waited = true));
+  const {rows} = await raw`
+    with recursive steps(n) as (select 1 union all select n + 1 from steps where n < ${300_000})
+    select name, count(*) as steps from users, steps where name = 'Ann' group by name`.execute(
+    aside.sql,
+  );
+  expect([rows, waited]).toEqual([[{name: 'Ann', steps: 300_000}], true]);
 });

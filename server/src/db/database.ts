@@ -26,6 +26,11 @@ export interface Transaction extends Reader {
 
 export interface Database extends Reader {
   /**
+   * For a query that reads much and returns little. SQLite would otherwise run it on the thread
+   * that takes punches.
+   */
+  readonly aside: Reader;
+  /**
    * Runs `work` atomically and resolves once it is on disk. `work` must await nothing but `tx`:
    * other writes wait for it, and a nested `write` would wait for ever.
    */

@@ -81,6 +81,7 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
   return {
     dialect: 'postgres',
     sql: db,
+    aside: {dialect: 'postgres', sql: db},
     write: work =>
       db.transaction().execute(trx =>
         work({

@@ -9,6 +9,7 @@ import {
   type QueryResult,
 } from 'kysely';
 import {LRUCache} from 'lru-cache';
+import {readerThreadOn} from './aside';
 import type {Channel, Database, Listener, Sql, Transaction} from './database';
 
 const MAX_WRITES_PER_COMMIT = 128;
@@ -19,21 +20,26 @@ const unsupported = (): never => {
   throw new Error('Use Database.write for transactions, and page long reads');
 };
 
-/** Kysely over one connection, as its own SQLite dialect is but with statements prepared once. */
-function kyselyOver(file: Sqlite.Database): Sql {
+type Runner = Pick<DatabaseConnection, 'executeQuery'>;
+
+/** As Kysely's own SQLite dialect runs queries, but with statements prepared once. */
+function runnerOn(file: Sqlite.Database): Runner {
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
     memoMethod: text => file.prepare(text),
   });
-  const connection: DatabaseConnection = {
+  return {
     async executeQuery<Row>({sql, parameters}: CompiledQuery): Promise<QueryResult<Row>> {
       const statement = statements.memo(sql);
       return statement.reader
         ? {rows: statement.all(parameters) as Row[]}
         : {rows: [], numAffectedRows: BigInt(statement.run(parameters).changes)};
     },
-    streamQuery: unsupported,
   };
+}
+
+function kyselyOver({executeQuery}: Runner): Sql {
+  const connection: DatabaseConnection = {executeQuery, streamQuery: unsupported};
   return new Kysely({
     dialect: {
       createAdapter: () => new SqliteAdapter(),
@@ -70,7 +76,8 @@ export function openSqlite(path: string): Database {
   // 16 MB. A rush rewrites the same index pages, which a longer log then copies back only once.
   writer.pragma('wal_autocheckpoint = 4000');
   const reader = new Sqlite(path, {readonly: true});
-  const writerSql = kyselyOver(writer);
+  const writerSql = kyselyOver(runnerOn(writer));
+  const thread = readerThreadOn(path);
   const savepoint = writer.prepare('SAVEPOINT work');
   const release = writer.prepare('RELEASE work');
   const listeners: Listener[] = [];
@@ -121,7 +128,8 @@ export function openSqlite(path: string): Database {
 
   return {
     dialect: 'sqlite',
-    sql: kyselyOver(reader),
+    sql: kyselyOver(runnerOn(reader)),
+    aside: {dialect: 'sqlite', sql: kyselyOver(thread)},
     write: work =>
       new Promise((resolve, fail) => {
         const signals: [Channel, string][] = [];
@@ -148,6 +156,7 @@ export function openSqlite(path: string): Database {
     },
     close: async () => {
       await draining;
+      await thread.close();
       reader.close();
       writer.close();
     },

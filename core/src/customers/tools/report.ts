@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {date, nothing, weekday} from '../../api/fields';
 import {routes} from '../../api/route';
 import {personSchema} from '../../companies';
-import {addDays, dateAt, weekdayOf, weekRange} from '../../time';
+import {addDays, weekdayOf, weekRange} from '../../time';
 import {METHODS} from '../customer';
 
 export const DEFAULT_REPORT_WEEKDAY = 5;
@@ -73,9 +73,6 @@ export const customerReportApi = routes({
 
 export const followUpCount = ({followUps}: Figures): number =>
   METHODS.reduce((total, method) => total + followUps[method], 0);
-
-export const isOnTime = (at: number, dueAt: number, zone: string): boolean =>
-  at <= dueAt || dateAt(at, zone) === dateAt(dueAt, zone);
 
 /** The last date, up to `today`, that is this weekday. */
 export const latestOn = (day: number, today: string): string =>

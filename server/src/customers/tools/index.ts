@@ -17,7 +17,7 @@ export const customerTools: Area = {
       return importCustomers(db, actor, file.bytes, query);
     });
 
-    serve(customerReportApi.show, ({actor, query}) => customerReport(db, actor, query.week));
+    serve(customerReportApi.show, ({actor, query}) => customerReport(db.aside, actor, query.week));
     serve(customerReportApi.schedule, ({actor}) => readSchedule(db, actor));
     serve(customerReportApi.setSchedule, async ({actor, body}) => {
       await db.write(tx => setWeekday(tx, actor, body.weekday));

@@ -1,104 +1,94 @@
-import {setImmediate as letOthersRun} from 'node:timers/promises';
-import {sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool} from 'kysely';
+import {sql, type Expression, type RawBuilder, type SelectQueryBuilder} from 'kysely';
 import {COLD_AFTER_MS} from '@workplace/core/customers';
-import {isOnTime, type CustomerReport, type Figures} from '@workplace/core/customers/tools';
-import {dateAt, instantAt, weekRange} from '@workplace/core/time';
-import {isMember, type Actor, type MemberActor} from '../../accounts/actor';
+import type {CustomerReport, Figures} from '@workplace/core/customers/tools';
+import {dateAt, datesIn, instantAt, weekRange, type DateRange} from '@workplace/core/time';
+import {isMember, type Actor} from '../../accounts/actor';
 import {peopleNamed} from '../../accounts/users';
 import type {Reader} from '../../db/database';
 import {groupBy} from '../../db/grouping';
 import type {Tables} from '../../db/schema';
-import {adminShelves, userShelf} from '../shelves';
+import {userShelf} from '../shelves';
 import type {FollowUpRow} from '../tables';
 import {instantsOf} from './span';
 
-interface Week {
-  start: number;
-  end: number;
+interface Week extends DateRange {
   zone: string;
 }
 
 type Holding = Pick<Figures, 'newCustomers' | 'active' | 'overdue' | 'cold'> & {
   ownerId: string | null;
 };
-type Contact = Pick<FollowUpRow, 'authorId' | 'method' | 'at' | 'dueAt'>;
+type Contacts = Pick<FollowUpRow, 'authorId' | 'method'> &
+  Pick<Figures, 'onTime' | 'late'> & {total: number};
 
 const countWhere = (condition: Expression<unknown>): RawBuilder<number> =>
   sql<number>`count(*) filter (where ${condition})`;
 
-/** The customers on a shelf, counted by owner. */
-function holdingsOn(
-  reader: Reader,
-  holders: string[],
-  {start, end, zone}: Week,
-  idStart = '',
-): Promise<Holding[]> {
+/** Customers, counted by owner. */
+function holdingsIn(reader: Reader, week: Week): SelectQueryBuilder<Tables, 'customers', Holding> {
   const now = Date.now();
-  const today = instantAt(dateAt(now, zone), '00:00', zone);
-  const active = sql<SqlBool>`shelf.status = 'active'`;
-  const next = sql.ref('shelf.nextFollowUpAt');
+  const [start, end] = instantsOf(week, week.zone);
+  const today = instantAt(dateAt(now, week.zone), '00:00', week.zone);
+  const active = sql`status = 'active'`;
+  const quiet = sql`coalesce("lastContactAt", "createdAt") <= ${now - COLD_AFTER_MS}`;
   return reader.sql
-    .selectFrom('customerShelves as shelf')
-    .innerJoin('customers', 'id', 'customerId')
+    .selectFrom('customers')
     .select([
       'ownerId',
       countWhere(sql`"createdAt" >= ${start} and "createdAt" < ${end}`).as('newCustomers'),
       countWhere(active).as('active'),
-      countWhere(sql`${active} and ${next} < ${today}`).as('overdue'),
-      countWhere(sql`${active} and ${next} is null and "quietSince" <= ${now - COLD_AFTER_MS}`).as(
-        'cold',
-      ),
+      countWhere(sql`${active} and "nextFollowUpAt" < ${today}`).as('overdue'),
+      countWhere(sql`${active} and "nextFollowUpAt" is null and ${quiet}`).as('cold'),
     ])
-    .where('holder', 'in', holders)
-    .where('customerId', 'like', `${idStart}%`)
-    .groupBy('ownerId')
-    .execute();
+    .groupBy('ownerId');
 }
 
-const contactsIn = (
-  reader: Reader,
-  {start, end}: Week,
-): SelectQueryBuilder<Tables, 'followUps', Contact> =>
-  reader.sql
+/** The week's follow-ups, counted by author and method. */
+function contactsIn(reader: Reader, week: Week): SelectQueryBuilder<Tables, 'followUps', Contacts> {
+  const [start, end] = instantsOf(week, week.zone);
+  // A contact is late if a day began between its due time and itself.
+  const days = datesIn(week)
+    .map(date => instantAt(date, '00:00', week.zone))
+    .map(midnight => sql`("dueAt" < ${midnight} and at >= ${midnight})`);
+  const late = sql`(${sql.join(days, sql` or `)})`;
+  return reader.sql
     .selectFrom('followUps')
-    .select(['authorId', 'method', 'at', 'dueAt'])
+    .select([
+      'authorId',
+      'method',
+      sql<number>`count(*)`.as('total'),
+      countWhere(sql`"dueAt" is not null and not ${late}`).as('onTime'),
+      countWhere(late).as('late'),
+    ])
     .where('at', '>=', start)
-    .where('at', '<', end);
+    .where('at', '<', end)
+    .groupBy(['authorId', 'method']);
+}
 
-function figuresOf(holdings: Holding[], contacts: Contact[], zone: string): Figures {
-  const sum = (figure: Exclude<keyof Holding, 'ownerId'>): number =>
-    holdings.reduce((total, holding) => total + holding[figure], 0);
-  const figures = {
-    newCustomers: sum('newCustomers'),
-    active: sum('active'),
-    overdue: sum('overdue'),
-    cold: sum('cold'),
-    followUps: {call: 0, visit: 0, message: 0, other: 0},
-    onTime: 0,
-    late: 0,
+const sum = <Figure extends string>(rows: Record<Figure, number>[], figure: Figure): number =>
+  rows.reduce((total, row) => total + row[figure], 0);
+
+function figuresOf(holdings: Holding[], contacts: Contacts[]): Figures {
+  const followUps = {call: 0, visit: 0, message: 0, other: 0};
+  contacts.forEach(({method, total}) => (followUps[method] += total));
+  return {
+    newCustomers: sum(holdings, 'newCustomers'),
+    active: sum(holdings, 'active'),
+    overdue: sum(holdings, 'overdue'),
+    cold: sum(holdings, 'cold'),
+    followUps,
+    onTime: sum(contacts, 'onTime'),
+    late: sum(contacts, 'late'),
   };
-  for (const {method, at, dueAt} of contacts) {
-    figures.followUps[method]++;
-    if (dueAt !== null) {
-      figures[isOnTime(at, dueAt, zone) ? 'onTime' : 'late']++;
-    }
-  }
-  return figures;
 }
 
 /** Customers count for whoever holds them now, and follow-ups for whoever made them. */
 async function companyReport(
   reader: Reader,
-  admin: MemberActor,
+  companyId: string,
   week: Week,
 ): Promise<CustomerReport['company']> {
-  const {companyId} = admin;
-  const holdings: Holding[] = [];
-  // A sixteenth at a time, so that a large company's count does not hold up punches.
-  for (const digit of '0123456789abcdef') {
-    await letOthersRun();
-    holdings.push(...(await holdingsOn(reader, adminShelves(admin), week, digit)));
-  }
+  const holdings = await holdingsIn(reader, week).where('companyId', '=', companyId).execute();
   const everMembers = reader.sql
     .selectFrom('memberships')
     .select('userId')
@@ -123,29 +113,33 @@ async function companyReport(
   const members = ids
     .map(id => ({
       member: id ? person(id) : null,
-      ...figuresOf(holdingsOf(id ?? ''), contactsOf(id ?? ''), week.zone),
+      ...figuresOf(holdingsOf(id ?? ''), contactsOf(id ?? '')),
     }))
     .sort((a, b) =>
       a.member && b.member ? a.member.name.localeCompare(b.member.name) : a.member ? -1 : 1,
     );
-  return {total: figuresOf(holdings, contacts, week.zone), members};
+  return {total: figuresOf(holdings, contacts), members};
 }
 
+/** It reads every customer that it counts, so give it `db.aside`. */
 export async function customerReport(
   reader: Reader,
   actor: Actor,
   date: string,
 ): Promise<CustomerReport> {
-  const zone = actor.timeZone;
-  const [start, end] = instantsOf(weekRange(date), zone);
-  const week = {start, end, zone};
+  const week = {...weekRange(date), zone: actor.timeZone};
+  const held = reader.sql
+    .selectFrom('customerShelves')
+    .select('customerId')
+    .where('holder', '=', userShelf(actor.userId));
   return {
     own: figuresOf(
-      await holdingsOn(reader, [userShelf(actor.userId)], week),
+      await holdingsIn(reader, week).where('id', 'in', held).execute(),
       await contactsIn(reader, week).where('authorId', '=', actor.userId).execute(),
-      zone,
     ),
     company:
-      isMember(actor) && actor.role === 'admin' ? await companyReport(reader, actor, week) : null,
+      isMember(actor) && actor.role === 'admin'
+        ? await companyReport(reader, actor.companyId, week)
+        : null,
   };
 }
