@@ -8,6 +8,7 @@ import {
   NavigationContainer,
   StackActions,
   useNavigationContainerRef,
+  type Theme,
 } from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useTranslation} from 'react-i18next';
@@ -27,17 +28,20 @@ import {useMeInStep} from 'services/accounts';
 import {pushGateway} from 'services/push';
 import {workspaceOf} from 'services/startup';
 import {store, useMe} from 'store';
-import {colors, isDark} from 'theme';
+import {useIsDark, usePalette} from 'theme';
 import {linksFor} from './links';
 
 const Drawer = createDrawerNavigator();
 const Stack = createStackNavigator();
 
-const baseTheme = isDark ? DarkTheme : DefaultTheme;
-const theme = {
-  ...baseTheme,
-  colors: {...baseTheme.colors, background: colors.ground, card: colors.card, border: colors.line},
-};
+function useNavigationTheme(): Theme {
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
+  const {ground, card, line} = usePalette();
+  return useMemo(
+    () => ({...base, colors: {...base.colors, background: ground, card, border: line}}),
+    [base, ground, card, line],
+  );
+}
 
 const allStacks = GROUPS.flatMap(group =>
   areas.flatMap(area => area.stacks).filter(stack => stack.group === group),
@@ -73,6 +77,7 @@ export function Navigator(): ReactNode {
   const {t} = useTranslation();
   const me = useMe();
   const wide = useWide();
+  const theme = useNavigationTheme();
   const container = useNavigationContainerRef();
   const stacks = useMemo(() => allStacks.filter(stack => AUDIENCES[stack.audience](me)), [me]);
   const {linking, targetOf} = useMemo(() => linksFor(stacks), [stacks]);

@@ -5,7 +5,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {Logo} from 'components/Logo';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
-import {colors, isDark, radius, space} from 'theme';
+import {colors, radius, space, useIsDark} from 'theme';
 
 interface Props {
   title: string;
@@ -17,6 +17,7 @@ interface Props {
 /** A card under the logo, for the steps before Home. */
 export function EntryFrame({title, below, children}: Props): ReactNode {
   const {t} = useTranslation();
+  const isDark = useIsDark();
   return (
     <SafeAreaView style={styles.frame}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

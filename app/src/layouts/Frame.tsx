@@ -9,7 +9,7 @@ import {Stack} from 'components/Stack';
 import {Tap} from 'components/Tap';
 import {Text} from 'components/Text';
 import {isRefusal} from 'lib/failure';
-import {colors, COLUMN, radius, space} from 'theme';
+import {colors, COLUMN, radius, SHADOW, space} from 'theme';
 import {Header, type HeaderProps} from './Header';
 import {SampleMark} from './SampleMark';
 
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: radius.round,
     backgroundColor: colors.action,
-    boxShadow: `0 2px 6px ${colors.scrim}`,
+    boxShadow: SHADOW,
   },
   footer: {
     backgroundColor: colors.card,

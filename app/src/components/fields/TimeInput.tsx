@@ -3,7 +3,6 @@ import {Platform} from 'react-native';
 import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {useTranslation} from 'react-i18next';
 import {toIso} from '@workplace/core/time';
-import {isDark} from 'theme';
 import {Button} from '../Button';
 import {Sheet} from '../Sheet';
 import type {FieldProps} from './field';
@@ -42,7 +41,7 @@ export function TimeInput({label, value, error, onChange}: FieldProps<string>): 
           title={label}
           onClose={() => setOpen(false)}
           footer={<Button label={t('common.done')} onPress={accept} />}>
-          <DateTimePicker {...picker} display="spinner" themeVariant={isDark ? 'dark' : 'light'} />
+          <DateTimePicker {...picker} display="spinner" />
         </Sheet>
       )}
     </>

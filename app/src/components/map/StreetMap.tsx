@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import MapView, {Circle, Marker, Polyline, type LatLng, type Region} from 'react-native-maps';
 import type {Position} from '@workplace/core/attendance';
-import {colors, radius, space} from 'theme';
+import {colors, radius, space, usePalette} from 'theme';
 import {
   centreOf,
   MAP_HEIGHT,
@@ -16,7 +16,6 @@ import {STOP_SIZE, StopMarker} from './StopMarker';
 
 const ROOM = 1.4;
 const MIDDLE = {x: 0.5, y: 0.5};
-const {info} = colors.tones;
 
 const toLatLng = ({lat, lng}: Position): LatLng => ({latitude: lat, longitude: lng});
 const seeThrough = (color: string): string => `${color}29`;
@@ -30,6 +29,7 @@ export function StreetMap({
   extent,
 }: PlaceMapProps & {extent: Extent}): ReactNode {
   const {t} = useTranslation();
+  const {action, accent, tones} = usePalette();
   const map = useRef<MapView>(null);
   const {lat, lng} = extent.centre;
   const spanM = Math.max(extent.widthM, extent.heightM) * ROOM;
@@ -60,12 +60,12 @@ export function StreetMap({
             center={toLatLng(centreOf(site))}
             radius={site.fenceRadiusM}
             strokeWidth={2}
-            strokeColor={colors.action}
-            fillColor={seeThrough(colors.action)}
+            strokeColor={action}
+            fillColor={seeThrough(action)}
           />
         ))}
         {trail.length > 1 && (
-          <Polyline coordinates={trail.map(toLatLng)} strokeWidth={2} strokeColor={colors.accent} />
+          <Polyline coordinates={trail.map(toLatLng)} strokeWidth={2} strokeColor={accent} />
         )}
         {stopsOf(trail, (STOP_SIZE * spanM) / MAP_HEIGHT).map(({place, label}) => (
           <Marker key={label} coordinate={toLatLng(place)} anchor={MIDDLE}>
@@ -77,8 +77,8 @@ export function StreetMap({
             <Circle
               center={toLatLng(position)}
               radius={position.accuracyM}
-              strokeColor={info.ink}
-              fillColor={seeThrough(info.ink)}
+              strokeColor={tones.info.ink}
+              fillColor={seeThrough(tones.info.ink)}
             />
             <Marker coordinate={toLatLng(position)} anchor={MIDDLE}>
               <View style={styles.position} />
@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
     borderWidth: 2.5,
     borderRadius: radius.round,
     borderColor: colors.card,
-    backgroundColor: info.ink,
+    backgroundColor: colors.tones.info.ink,
   },
 });
