@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {colors, radius, space} from 'theme';
 import {Stack} from '../Stack';
 import {Tap} from '../Tap';
@@ -21,7 +21,7 @@ export function Pill({label, selected, role = 'radio', onPress}: PillProps): Rea
       role={role}
       aria-checked={selected}
       onPress={onPress}
-      style={[styles.pill, selected && styles.selected]}>
+      style={[styles.outline, styles.pill, selected && styles.selected]}>
       <Text centered bold={selected} ink={selected ? 'warn' : 'text'}>
         {label}
       </Text>
@@ -29,19 +29,38 @@ export function Pill({label, selected, role = 'radio', onPress}: PillProps): Rea
   );
 }
 
-type Props<Value, Chosen> = NoInfer<FieldProps<Chosen>> & {options: readonly Option<Value>[]};
+/** A pill for a word of three letters. Seven of them share one line of a card on a small phone. */
+function Disc({label, selected, role = 'radio', onPress}: PillProps): ReactNode {
+  return (
+    <Tap role={role} aria-checked={selected} onPress={onPress} style={styles.slot}>
+      <View style={[styles.outline, styles.disc, selected && styles.selected]}>
+        <Text centered size="small" bold={selected} ink={selected ? 'warn' : 'text'}>
+          {label}
+        </Text>
+      </View>
+    </Tap>
+  );
+}
+
+type Props<Value, Chosen> = NoInfer<FieldProps<Chosen>> & {
+  options: readonly Option<Value>[];
+  /** For weekdays. */
+  compact?: boolean;
+};
 
 export function ChoiceField<Value extends string | number>({
   options,
   value,
   onChange,
+  compact,
   ...frame
 }: Props<Value, Value>): ReactNode {
+  const Choice = compact ? Disc : Pill;
   return (
     <FieldFrame {...frame}>
-      <Stack row wrap role="radiogroup" aria-label={frame.label}>
+      <Stack row wrap role="radiogroup" aria-label={frame.label} style={compact && styles.discs}>
         {options.map(option => (
-          <Pill
+          <Choice
             key={option.value}
             label={option.label}
             selected={option.value === value}
@@ -57,14 +76,16 @@ export function MultiChoiceField<Value extends string | number>({
   options,
   value,
   onChange,
+  compact,
   ...frame
 }: Props<Value, Value[]>): ReactNode {
+  const Choice = compact ? Disc : Pill;
   const chosen = value ?? [];
   return (
     <FieldFrame {...frame}>
-      <Stack row wrap role="group" aria-label={frame.label}>
+      <Stack row wrap role="group" aria-label={frame.label} style={compact && styles.discs}>
         {options.map(option => (
-          <Pill
+          <Choice
             key={option.value}
             role="checkbox"
             label={option.label}
@@ -78,9 +99,16 @@ export function MultiChoiceField<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  pill: {
-    maxWidth: '100%',
-    paddingHorizontal: space(3.5),
+  pill: {maxWidth: '100%', paddingHorizontal: space(3.5)},
+  discs: {gap: 0, marginHorizontal: -space(1)},
+  slot: {
+    flexGrow: 1,
+    maxWidth: space(16),
+    paddingHorizontal: space(0.5),
+    borderRadius: radius.round,
+  },
+  disc: {minHeight: space(10), justifyContent: 'center', paddingHorizontal: space(1)},
+  outline: {
     borderWidth: 1,
     borderRadius: radius.round,
     borderColor: colors.outline,

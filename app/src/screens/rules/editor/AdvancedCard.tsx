@@ -39,6 +39,7 @@ function WeekdayHours({form}: {form: RuleForm}): ReactNode {
   return (
     <>
       <MultiChoiceField
+        compact
         label={t('rules.aspects.weekdayHours')}
         hint={t('rules.editor.weekdayHint')}
         options={offered.map((value: number) => ({value, label: formatWeekday(value)}))}

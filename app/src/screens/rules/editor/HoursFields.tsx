@@ -108,6 +108,7 @@ export function HoursCard({form}: Props): ReactNode {
         <>
           <ShiftFields form={form} />
           <MultiChoiceField
+            compact
             label={t('rules.aspects.workdays')}
             options={WEEKDAYS.map((value: number) => ({value, label: formatWeekday(value)}))}
             {...form.field('workdays')}
