@@ -1,24 +1,68 @@
-import type {CSSProperties} from 'react';
-import {colors, fontSize, radius, space} from 'theme';
+import {useState} from 'react';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {readTypedTime} from 'lib/typedTime';
+import {colors, TOUCH} from 'theme';
+import {IconButton} from '../IconButton';
+import {ClockSheet} from './ClockSheet';
+import {box} from './FieldFrame';
 import type * as Phone from './TimeInput';
 
-const STYLE: CSSProperties = {
-  boxSizing: 'border-box',
-  width: '100%',
-  minHeight: space(12),
-  padding: `0 ${space(3)}px`,
-  borderRadius: radius.small,
-  background: colors.card,
-  color: colors.text,
-  font: `${fontSize.medium}px system-ui, sans-serif`,
+/** Typed at a desk, or picked. `<input type="time">` would show AM and PM on many systems. */
+export const TimeInput: typeof Phone.TimeInput = ({label, value, error, onChange}) => {
+  const {t} = useTranslation();
+  const [open, setOpen] = useState(false);
+  /** Half a time, which stands in the box until it is whole or the box is left. */
+  const [partial, setPartial] = useState<string>();
+  const settle = (text: string | undefined): void => {
+    const time = text && readTypedTime(text);
+    setPartial(undefined);
+    if (time) {
+      onChange(time);
+    }
+  };
+  const type = (text: string): void => {
+    const time = readTypedTime(text);
+    if (time === text) {
+      settle(text);
+    } else if (time) {
+      setPartial(text);
+    }
+  };
+  return (
+    <View style={styles.frame}>
+      <TextInput
+        aria-label={label}
+        inputMode="numeric"
+        placeholder="--:--"
+        placeholderTextColor={colors.muted}
+        selectTextOnFocus
+        value={partial ?? value ?? ''}
+        onChangeText={type}
+        onBlur={() => settle(partial)}
+        style={[box.plain, box.text, styles.input, error ? box.faulty : null]}
+      />
+      <View style={styles.clock}>
+        <IconButton
+          icon="clock-outline"
+          label={t('common.clock.open', {label})}
+          onPress={() => setOpen(true)}
+        />
+      </View>
+      {open && (
+        <ClockSheet
+          title={label}
+          time={value || '09:00'}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </View>
+  );
 };
 
-export const TimeInput: typeof Phone.TimeInput = ({label, value, error, onChange}) => (
-  <input
-    type="time"
-    aria-label={label}
-    value={value ?? ''}
-    onChange={({target}) => target.value && onChange(target.value)}
-    style={{...STYLE, border: `1px solid ${error ? colors.tones.bad.ink : colors.outline}`}}
-  />
-);
+const styles = StyleSheet.create({
+  frame: {justifyContent: 'center'},
+  input: {width: '100%', paddingRight: TOUCH},
+  clock: {position: 'absolute', right: 0},
+});

@@ -33,6 +33,7 @@ export const common = {
   crashedHint: 'Your punches and drafts are safe.',
   dateOf: '{{label}} date',
   timeOf: '{{label}} time',
+  clock: {open: '{{label}}: pick a time', hour: 'Hour', minute: 'Minute'},
   timeZone: 'Time zone',
   listSeparator: ', ',
   errors: {

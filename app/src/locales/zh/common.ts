@@ -33,6 +33,7 @@ export const common = {
   crashedHint: '你的打卡记录和草稿没有丢失。',
   dateOf: '{{label}}日期',
   timeOf: '{{label}}时刻',
+  clock: {open: '{{label}}：选择时间', hour: '时', minute: '分'},
   timeZone: '时区',
   listSeparator: '、',
   errors: {
