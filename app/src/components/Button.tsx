@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   },
   main: {minHeight: space(12)},
   outlined: {borderWidth: 1, borderColor: colors.outline},
-  grow: {flex: 1},
+  grow: {flex: 1, paddingHorizontal: space(1.5)},
 });

@@ -24,7 +24,9 @@ export function Card({title, aside, flush, children}: Props): ReactNode {
           {aside}
         </Stack>
       ) : null}
-      <Stack gap={flush ? 0 : 3} style={!flush && [styles.body, title ? styles.titled : null]}>
+      <Stack
+        gap={flush ? 0 : 3}
+        style={flush ? styles.flush : [styles.body, title ? styles.titled : null]}>
         {children}
       </Stack>
     </View>
@@ -41,6 +43,8 @@ const styles = StyleSheet.create({
   },
   heading: {minHeight: space(12), paddingHorizontal: space(4), paddingTop: space(1)},
   title: {flex: 1},
+  // The last row's line would double the card's own.
+  flush: {marginBottom: -StyleSheet.hairlineWidth},
   body: {padding: space(4)},
   titled: {paddingTop: 0},
 });

@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {colors, space} from 'theme';
+import {space} from 'theme';
 import {Button, type ButtonProps} from './Button';
-import {Icon, type IconName} from './Icon';
+import type {IconName} from './Icon';
+import {IconDisc} from './IconDisc';
 import {Stack} from './Stack';
 import {Text} from './Text';
 
@@ -17,7 +18,7 @@ export interface EmptyStateProps {
 export function EmptyState({icon, title, hint, action}: EmptyStateProps): ReactNode {
   return (
     <Stack style={styles.empty}>
-      <Icon name={icon} size={48} color={colors.outline} />
+      <IconDisc icon={icon} size={72} />
       <Text bold centered size="medium">
         {title}
       </Text>

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useWide} from 'lib/useWide';
 import {colors, radius, space} from 'theme';
 import {IconButton} from './IconButton';
 import {Scroller} from './Scroller';
@@ -19,10 +20,11 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A bottom sheet. Render it only while it is open. */
+/** A bottom sheet, or a dialog on a wide screen. Render it only while it is open. */
 export function Sheet({title, onClose, footer, tall, children}: Props): ReactNode {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const wide = useWide();
   return (
     <Modal
       transparent
@@ -34,14 +36,19 @@ export function Sheet({title, onClose, footer, tall, children}: Props): ReactNod
       onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, {paddingTop: insets.top + space(6)}]}>
+        style={[styles.scrim, wide && styles.middle, {paddingTop: insets.top + space(14)}]}>
         <Pressable
           accessible={false}
           tabIndex={-1}
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <View style={[styles.sheet, tall && styles.tall, {paddingBottom: insets.bottom}]}>
+        <View
+          style={[
+            styles.sheet,
+            tall && styles.tall,
+            wide ? styles.dialog : {paddingBottom: insets.bottom},
+          ]}>
           <Stack row style={styles.heading}>
             <Text role="heading" bold size="heading" style={styles.tall}>
               {title}
@@ -66,6 +73,13 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.large,
     borderTopRightRadius: radius.large,
     backgroundColor: colors.card,
+  },
+  middle: {justifyContent: 'center'},
+  dialog: {
+    maxHeight: space(190),
+    marginBottom: space(14),
+    overflow: 'hidden',
+    borderRadius: radius.large,
   },
   tall: {flex: 1},
   heading: {paddingLeft: space(4), paddingRight: space(1), paddingVertical: space(2)},

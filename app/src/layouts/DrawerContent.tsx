@@ -10,7 +10,7 @@ import {Tap} from 'components/Tap';
 import {inkColor, Text} from 'components/Text';
 import {useMe} from 'store';
 import {colors, space} from 'theme';
-import {stackNameOf, useMenu, type AreaStack} from './area';
+import {GROUPS, stackNameOf, useMenu, type AreaStack} from './area';
 import {SignOutSheet} from './SignOutSheet';
 
 interface LineProps {
@@ -51,17 +51,21 @@ function Entry({stack, current}: {stack: AreaStack; current: string | undefined}
   );
 }
 
-/** The profile on top, the user's entries by group, and sign-out at the foot. */
+/** The profile on top, the user's entries by group, and Settings and sign-out at the foot. */
 export function DrawerContent({current}: {current: string | undefined}): ReactNode {
   const {t} = useTranslation();
   const me = useMe();
   const {stacks} = useMenu();
   const {top, bottom} = useSafeAreaInsets();
   const [leaving, setLeaving] = useState(false);
+  const entriesOf = (group: AreaStack['group']): ReactNode =>
+    stacks
+      .filter(stack => stack.group === group)
+      .map(stack => <Entry key={stack.root} stack={stack} current={current} />);
   return (
     <View role="navigation" style={[styles.grow, {paddingTop: top, paddingBottom: bottom}]}>
       <Stack row gap={3} style={styles.profile}>
-        <Avatar {...me} size={56} />
+        <Avatar {...me} size={48} />
         <Stack grow gap={0}>
           <Text bold size="medium" numberOfLines={1}>
             {me.name}
@@ -77,19 +81,23 @@ export function DrawerContent({current}: {current: string | undefined}): ReactNo
         </Stack>
       </Stack>
       <ScrollView>
-        {stacks.map((stack, index) => (
-          <Fragment key={stack.root}>
-            {stack.group !== 'top' && stack.group !== stacks[index - 1]?.group && (
+        {GROUPS.filter(group => group !== 'foot').map(group => (
+          <Fragment key={group}>
+            {group !== 'top' && stacks.some(stack => stack.group === group) && (
               <Text size="small" ink="muted" style={styles.group}>
-                {t(`common.groups.${stack.group}`)}
+                {t(`common.groups.${group}`)}
               </Text>
             )}
-            <Entry stack={stack} current={current} />
+            {entriesOf(group)}
           </Fragment>
         ))}
       </ScrollView>
       <View style={styles.foot}>
-        <Line icon="logout" label={t('account.signOut')} onPress={() => setLeaving(true)} />
+        <View style={styles.grow}>{entriesOf('foot')}</View>
+        <Tap style={styles.leave} onPress={() => setLeaving(true)}>
+          <Icon name="logout" size={22} />
+          <Text bold>{t('account.signOut')}</Text>
+        </Tap>
       </View>
       {leaving && <SignOutSheet onClose={() => setLeaving(false)} />}
     </View>
@@ -99,12 +107,20 @@ export function DrawerContent({current}: {current: string | undefined}): ReactNo
 const styles = StyleSheet.create({
   grow: {flex: 1},
   profile: {
-    padding: space(4),
+    paddingHorizontal: space(4),
+    paddingVertical: space(2.5),
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.line,
   },
-  group: {paddingHorizontal: space(4), paddingTop: space(3), paddingBottom: space(1)},
+  group: {paddingHorizontal: space(4), paddingTop: space(2)},
   line: {flexDirection: 'row', alignItems: 'center', gap: space(4), paddingHorizontal: space(4)},
   active: {backgroundColor: colors.tones.warn.ground},
-  foot: {borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.line},
+  leave: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space(2),
+    maxWidth: '50%',
+    paddingHorizontal: space(4),
+  },
+  foot: {flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.line},
 });

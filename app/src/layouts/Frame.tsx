@@ -9,6 +9,7 @@ import {Stack} from 'components/Stack';
 import {Tap} from 'components/Tap';
 import {Text} from 'components/Text';
 import {isRefusal} from 'lib/failure';
+import {useWide} from 'lib/useWide';
 import {colors, COLUMN, radius, SHADOW, space} from 'theme';
 import {Header, type HeaderProps} from './Header';
 import {SampleMark} from './SampleMark';
@@ -43,6 +44,7 @@ export function Frame({
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
   const online = useOnline();
+  const wide = useWide();
   const outdated = !online || (Boolean(query?.error) && !isRefusal(query?.error));
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
@@ -62,6 +64,11 @@ export function Frame({
         {add && (
           <Tap aria-label={add.label} onPress={add.onPress} style={styles.add}>
             <Icon name="plus" size={28} color={colors.onAction} />
+            {wide && (
+              <Text bold size="medium" style={styles.addLabel}>
+                {add.label}
+              </Text>
+            )}
           </Tap>
         )}
       </View>
@@ -89,13 +96,15 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: space(4),
     bottom: space(4),
-    width: space(14),
-    height: space(14),
+    flexDirection: 'row',
+    minHeight: space(14),
+    paddingHorizontal: space(3.5),
     alignItems: 'center',
     borderRadius: radius.round,
     backgroundColor: colors.action,
     boxShadow: SHADOW,
   },
+  addLabel: {paddingHorizontal: space(2), color: colors.onAction},
   footer: {
     backgroundColor: colors.card,
     borderTopWidth: StyleSheet.hairlineWidth,
@@ -105,7 +114,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: COLUMN,
     alignSelf: 'center',
-    paddingHorizontal: space(4),
-    paddingVertical: space(3),
+    padding: space(3),
   },
 });

@@ -1,10 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {FlashList} from '@shopify/flash-list';
 import {Awaiting, type Fetching} from 'components/Awaiting';
 import {EmptyState, type EmptyStateProps} from 'components/EmptyState';
 import {ListCell} from 'components/ListCell';
-import {COLUMN} from 'theme';
+import {useWide} from 'lib/useWide';
+import {COLUMN, space} from 'theme';
 import {ADD_CLEARANCE, Frame, type FrameProps} from './Frame';
 import {usePullToRefresh} from './usePullToRefresh';
 
@@ -40,36 +41,39 @@ export function ListScreen<Item>({
   ...frame
 }: Props<Item>): ReactNode {
   const {query} = frame;
+  const wide = useWide();
   const refreshControl = usePullToRefresh(query);
   return (
     <Frame {...frame}>
-      <View style={[styles.list, !frame.fullWidth && styles.column]}>
-        <FlashList
-          data={items}
-          keyExtractor={keyOf}
-          CellRendererComponent={ListCell}
-          renderItem={({item}) => renderItem(item)}
-          refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={FROM_THE_TOP}
-          onEndReached={() => query?.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
-          ListHeaderComponent={header}
-          ListEmptyComponent={items ? <EmptyState {...empty} /> : <Awaiting query={query} />}
-          ListFooterComponent={
-            query?.hasNextPage ? (
-              <Awaiting query={{...query, refetch: query.fetchNextPage ?? query.refetch}} />
-            ) : null
-          }
-          contentContainerStyle={frame.add ? styles.clear : undefined}
-        />
-      </View>
+      <FlashList
+        data={items}
+        keyExtractor={keyOf}
+        CellRendererComponent={ListCell}
+        renderItem={({item}) => renderItem(item)}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={FROM_THE_TOP}
+        onEndReached={() => query?.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
+        ListHeaderComponent={header}
+        ListEmptyComponent={items ? <EmptyState {...empty} /> : <Awaiting query={query} />}
+        ListFooterComponent={
+          query?.hasNextPage ? (
+            <Awaiting query={{...query, refetch: query.fetchNextPage ?? query.refetch}} />
+          ) : null
+        }
+        contentContainerStyle={[
+          !frame.fullWidth && styles.column,
+          wide && !header && styles.apart,
+          frame.add && styles.clear,
+        ]}
+      />
       {children}
     </Frame>
   );
 }
 
 const styles = StyleSheet.create({
-  list: {flex: 1, width: '100%', alignSelf: 'center'},
-  column: {maxWidth: COLUMN},
+  column: {width: '100%', maxWidth: COLUMN, alignSelf: 'center'},
+  apart: {paddingTop: space(3)},
   clear: {paddingBottom: ADD_CLEARANCE},
 });

@@ -5,7 +5,8 @@ import type {ScreenName, ScreenProps} from 'lib/navigation';
 import type {WordKey} from 'locales';
 import type {QueuedKind} from 'services/queue';
 
-export const GROUPS = ['top', 'time', 'work', 'personal', 'company'] as const;
+/** The drawer's foot stays in view while the rest scrolls. */
+export const GROUPS = ['top', 'time', 'work', 'company', 'personal', 'foot'] as const;
 
 export const AUDIENCES = {
   everyone: () => true,

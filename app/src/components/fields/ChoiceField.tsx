@@ -11,30 +11,25 @@ interface PillProps {
   label: string;
   selected: boolean;
   role?: 'radio' | 'checkbox';
+  /** For a weekday: seven of them share one line of a card on a small phone. */
+  compact?: boolean;
   onPress(): void;
 }
 
-/** One choice among a few, also for filters. */
-export function Pill({label, selected, role = 'radio', onPress}: PillProps): ReactNode {
+/** One choice among a few, also for filters. It takes taps a little beyond its outline. */
+export function Pill({label, selected, role = 'radio', compact, onPress}: PillProps): ReactNode {
   return (
     <Tap
       role={role}
       aria-checked={selected}
       onPress={onPress}
-      style={[styles.outline, styles.pill, selected && styles.selected]}>
-      <Text centered bold={selected} ink={selected ? 'warn' : 'text'}>
-        {label}
-      </Text>
-    </Tap>
-  );
-}
-
-/** A pill for a word of three letters. Seven of them share one line of a card on a small phone. */
-function Disc({label, selected, role = 'radio', onPress}: PillProps): ReactNode {
-  return (
-    <Tap role={role} aria-checked={selected} onPress={onPress} style={styles.slot}>
-      <View style={[styles.outline, styles.disc, selected && styles.selected]}>
-        <Text centered size="small" bold={selected} ink={selected ? 'warn' : 'text'}>
+      style={[styles.target, compact && styles.share]}>
+      <View style={[styles.pill, compact && styles.disc, selected && styles.selected]}>
+        <Text
+          centered
+          size={compact ? 'small' : 'body'}
+          bold={selected}
+          ink={selected ? 'warn' : 'text'}>
           {label}
         </Text>
       </View>
@@ -42,11 +37,8 @@ function Disc({label, selected, role = 'radio', onPress}: PillProps): ReactNode 
   );
 }
 
-type Props<Value, Chosen> = NoInfer<FieldProps<Chosen>> & {
-  options: readonly Option<Value>[];
-  /** For weekdays. */
-  compact?: boolean;
-};
+type Props<Value, Chosen> = NoInfer<FieldProps<Chosen>> &
+  Pick<PillProps, 'compact'> & {options: readonly Option<Value>[]};
 
 export function ChoiceField<Value extends string | number>({
   options,
@@ -55,12 +47,17 @@ export function ChoiceField<Value extends string | number>({
   compact,
   ...frame
 }: Props<Value, Value>): ReactNode {
-  const Choice = compact ? Disc : Pill;
   return (
     <FieldFrame {...frame}>
-      <Stack row wrap role="radiogroup" aria-label={frame.label} style={compact && styles.discs}>
+      <Stack
+        row
+        wrap
+        role="radiogroup"
+        aria-label={frame.label}
+        style={compact ? styles.discs : styles.pills}>
         {options.map(option => (
-          <Choice
+          <Pill
+            compact={compact}
             key={option.value}
             label={option.label}
             selected={option.value === value}
@@ -79,13 +76,18 @@ export function MultiChoiceField<Value extends string | number>({
   compact,
   ...frame
 }: Props<Value, Value[]>): ReactNode {
-  const Choice = compact ? Disc : Pill;
   const chosen = value ?? [];
   return (
     <FieldFrame {...frame}>
-      <Stack row wrap role="group" aria-label={frame.label} style={compact && styles.discs}>
+      <Stack
+        row
+        wrap
+        role="group"
+        aria-label={frame.label}
+        style={compact ? styles.discs : styles.pills}>
         {options.map(option => (
-          <Choice
+          <Pill
+            compact={compact}
             key={option.value}
             role="checkbox"
             label={option.label}
@@ -99,20 +101,19 @@ export function MultiChoiceField<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  pill: {maxWidth: '100%', paddingHorizontal: space(3.5)},
+  pills: {rowGap: 0},
   discs: {gap: 0, marginHorizontal: -space(1)},
-  slot: {
-    flexGrow: 1,
-    maxWidth: space(16),
-    paddingHorizontal: space(0.5),
-    borderRadius: radius.round,
-  },
-  disc: {minHeight: space(10), justifyContent: 'center', paddingHorizontal: space(1)},
-  outline: {
+  target: {maxWidth: '100%', borderRadius: radius.round},
+  share: {flexGrow: 1, maxWidth: space(16), paddingHorizontal: space(0.5)},
+  pill: {
+    minHeight: space(9),
+    justifyContent: 'center',
+    paddingHorizontal: space(3),
     borderWidth: 1,
     borderRadius: radius.round,
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  disc: {minHeight: space(10), paddingHorizontal: space(1)},
   selected: {borderColor: colors.accent, backgroundColor: colors.tones.warn.ground},
 });

@@ -77,5 +77,5 @@ export function ClockSheet({title, time, onChange, onClose}: Props): ReactNode {
 
 const styles = StyleSheet.create({
   dial: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space(0.5)},
-  cell: {width: '16.66%', padding: space(0.5)},
+  cell: {width: '16.66%', paddingHorizontal: space(0.5)},
 });

@@ -23,6 +23,7 @@ export function Opener({label, shown, icon = 'chevron-down', faulty, onPress}: P
   return (
     <Tap
       aria-label={`${label}: ${words}`}
+      aria-haspopup="dialog"
       onPress={onPress}
       style={[box.plain, styles.opener, faulty && box.faulty]}>
       <Text size="medium" ink={shown ? 'text' : 'muted'} numberOfLines={2} style={styles.words}>

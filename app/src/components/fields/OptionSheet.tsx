@@ -1,7 +1,8 @@
-import {useState, type ReactNode} from 'react';
+import {Fragment, useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
-import {colors} from 'theme';
+import {colors, space} from 'theme';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
 import {Icon} from '../Icon';
@@ -9,7 +10,7 @@ import {ListCell} from '../ListCell';
 import {Row} from '../Row';
 import {Sheet} from '../Sheet';
 import type {Option} from './field';
-import {SearchBox} from './SearchBox';
+import {SEARCH_FROM, SearchBox} from './SearchBox';
 
 export interface ListOption<Value> extends Option<Value> {
   detail?: string;
@@ -26,7 +27,7 @@ interface Props<Value> {
   onClose(): void;
 }
 
-const SEARCH_FROM = 8;
+const keyOf = ({value}: Option<unknown>): string => String(value);
 
 /** A list to pick from, with a search once it is long. */
 export function OptionSheet<Value>({
@@ -43,34 +44,53 @@ export function OptionSheet<Value>({
   const matches = options.filter(({label, detail}) =>
     `${label} ${detail ?? ''}`.toLowerCase().includes(wanted),
   );
+  const long = options.length >= SEARCH_FROM;
+  const rowOf = (item: ListOption<Value>): ReactElement => (
+    <Row
+      title={item.label}
+      detail={item.detail}
+      leading={item.leading}
+      bold={chosen.includes(item.value)}
+      trailing={
+        chosen.includes(item.value) && <Icon name="check" size={24} color={colors.action} />
+      }
+      onPress={() => onPick(item.value)}
+    />
+  );
   return (
     <Sheet
-      tall
+      tall={long}
       title={title}
       onClose={onClose}
       footer={several && <Button label={t('common.done')} onPress={onClose} />}>
-      {options.length >= SEARCH_FROM && <SearchBox value={search} onChange={setSearch} />}
-      <FlashList
-        data={matches}
-        extraData={chosen}
-        keyExtractor={option => String(option.value)}
-        CellRendererComponent={ListCell}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{disabled: true}}
-        ListEmptyComponent={<EmptyState icon="magnify" title={t('common.noMatches')} />}
-        renderItem={({item}) => (
-          <Row
-            title={item.label}
-            detail={item.detail}
-            leading={item.leading}
-            bold={chosen.includes(item.value)}
-            trailing={
-              chosen.includes(item.value) && <Icon name="check" size={24} color={colors.action} />
-            }
-            onPress={() => onPick(item.value)}
+      {long ? (
+        <>
+          <SearchBox value={search} onChange={setSearch} />
+          <FlashList
+            data={matches}
+            extraData={chosen}
+            keyExtractor={keyOf}
+            CellRendererComponent={ListCell}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{disabled: true}}
+            ListEmptyComponent={<EmptyState icon="magnify" title={t('common.noMatches')} />}
+            renderItem={({item}) => rowOf(item)}
           />
-        )}
-      />
+        </>
+      ) : (
+        <View style={styles.edgeToEdge}>
+          {options.map(option => (
+            <Fragment key={keyOf(option)}>{rowOf(option)}</Fragment>
+          ))}
+          {options.length === 0 && (
+            <EmptyState icon="account-off-outline" title={t('common.noOptions')} />
+          )}
+        </View>
+      )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  edgeToEdge: {marginHorizontal: -space(4)},
+});

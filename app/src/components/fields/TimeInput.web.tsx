@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {readTypedTime} from 'lib/typedTime';
-import {colors, TOUCH} from 'theme';
+import {colors} from 'theme';
 import {IconButton} from '../IconButton';
 import {ClockSheet} from './ClockSheet';
 import {box} from './FieldFrame';
@@ -44,6 +44,7 @@ export const TimeInput: typeof Phone.TimeInput = ({label, value, error, onChange
       />
       <View style={styles.clock}>
         <IconButton
+          aria-haspopup="dialog"
           icon="clock-outline"
           label={t('common.clock.open', {label})}
           onPress={() => setOpen(true)}
@@ -63,6 +64,6 @@ export const TimeInput: typeof Phone.TimeInput = ({label, value, error, onChange
 
 const styles = StyleSheet.create({
   frame: {justifyContent: 'center'},
-  input: {width: '100%', paddingRight: TOUCH},
+  input: {width: '100%'},
   clock: {position: 'absolute', right: 0},
 });

@@ -14,6 +14,7 @@ export const common = {
   next: 'Next',
   none: 'None',
   noMatches: 'Nothing matches.',
+  noOptions: 'There is nobody to choose yet.',
   open: 'Open',
   openSettings: 'Open settings',
   previous: 'Previous',

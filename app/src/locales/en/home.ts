@@ -4,6 +4,7 @@ export const home = {
   nothingHint: 'Whatever needs you will appear here.',
   nextDue: 'Next reminder: {{when}}',
   seeAll: 'See all {{count}}',
+  reading: 'To read',
   shortcuts: 'Shortcuts',
   cards: {
     approval: 'Pending approvals',

@@ -4,6 +4,7 @@ export const members = {
   inviteCode: 'Invite code',
   invite: 'Invite',
   invitation: 'Join {{company}} on Workplace. Server: {{serverUrl}} Invite code: {{code}}',
+  inviteHint: 'Colleagues sign in with their own email, then enter this code.',
   copied: 'Invitation copied',
   renew: 'New code',
   renewTitle: 'Replace the invite code?',

@@ -14,6 +14,7 @@ export const common = {
   next: '下一个',
   none: '无',
   noMatches: '没有匹配的结果。',
+  noOptions: '暂时没有可选的人。',
   open: '打开',
   openSettings: '打开设置',
   previous: '上一个',

@@ -4,6 +4,7 @@ export const home = {
   nothingHint: '需要你处理的事项会显示在这里。',
   nextDue: '下一个提醒：{{when}}',
   seeAll: '查看全部 {{count}} 项',
+  reading: '推荐阅读',
   shortcuts: '快捷入口',
   cards: {
     approval: '待我审批',

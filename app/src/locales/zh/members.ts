@@ -4,6 +4,7 @@ export const members = {
   inviteCode: '邀请码',
   invite: '邀请',
   invitation: '邀请你在 Workplace 加入{{company}}。服务器：{{serverUrl}} 邀请码：{{code}}',
+  inviteHint: '同事用自己的邮箱登录后，输入此邀请码即可加入。',
   copied: '邀请信息已复制',
   renew: '更换邀请码',
   renewTitle: '更换邀请码？',

@@ -2,7 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from 'components/Avatar';
 import {Chip} from 'components/Chip';
-import {SearchBox} from 'components/fields/SearchBox';
+import {SEARCH_FROM, SearchBox} from 'components/fields/SearchBox';
 import {Row} from 'components/Row';
 import {ListScreen} from 'layouts/ListScreen';
 import {useScreens} from 'lib/navigation';
@@ -36,7 +36,9 @@ export function MemberList(): ReactNode {
               onPress={() => screens.navigate('RemovedPeople')}
             />
           ) : null}
-          <SearchBox value={search} onChange={setSearch} />
+          {(names.size >= SEARCH_FROM || search !== '') && (
+            <SearchBox value={search} onChange={setSearch} />
+          )}
         </>
       }
       items={query.data?.filter(({name, email}) =>

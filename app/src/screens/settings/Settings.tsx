@@ -21,6 +21,9 @@ import {store, useMe, useStore} from 'store';
 import {settings} from 'store/settings';
 import {ReminderObstacle} from './components/ReminderObstacle';
 
+/** Nothing else can reach someone who has no company. */
+const PERSONAL_KINDS = ['followUp', 'report'] as const;
+
 export function Settings(): ReactNode {
   const {t} = useTranslation();
   const screens = useScreens();
@@ -50,7 +53,7 @@ export function Settings(): ReactNode {
       <Card title={t('settings.notifications')}>
         <ReminderObstacle />
         <Stack gap={0}>
-          {NOTICE_KINDS.map(kind => (
+          {(me.company ? NOTICE_KINDS : PERSONAL_KINDS).map(kind => (
             <SwitchField
               key={kind}
               label={t(`settings.noticeKinds.${kind}`)}

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import type {Announcement} from '@workplace/core/announcements';
+import {IconDisc} from 'components/IconDisc';
 import {Row} from 'components/Row';
 import {formatMoment} from 'lib/format';
 import {useScreens} from 'lib/navigation';
@@ -12,7 +13,7 @@ export function AnnouncementRow({id, title, postedAt}: Props): ReactNode {
   const zone = useZone();
   return (
     <Row
-      icon="bullhorn-outline"
+      leading={<IconDisc icon="bullhorn-outline" />}
       title={title}
       date={formatMoment(postedAt, zone)}
       onPress={() => screens.navigate('Announcement', {id})}

@@ -3,7 +3,10 @@ import {useTranslation} from 'react-i18next';
 import type {AgendaEntry, ReminderKind} from '@workplace/core/home';
 import {Chip} from 'components/Chip';
 import type {IconName} from 'components/Icon';
+import {IconDisc} from 'components/IconDisc';
 import {Row} from 'components/Row';
+import {Stack} from 'components/Stack';
+import {Text} from 'components/Text';
 import {useMenu} from 'layouts/area';
 import {formatMoment} from 'lib/format';
 import {useZone} from 'store';
@@ -30,14 +33,16 @@ export function ReminderRow({entry, withKind}: Props): ReactNode {
   const status = entry.kind === 'approval' ? 'waiting' : late ? 'overdue' : 'due';
   return (
     <Row
-      icon={ICONS[entry.kind]}
+      leading={<IconDisc icon={ICONS[entry.kind]} />}
       title={entry.title}
       detail={entry.detail}
-      date={withKind ? `${t(`home.kinds.${entry.kind}`)} · ${when}` : when}
-      trailing={
-        entry.due && <Chip tone={late ? 'bad' : 'warn'} label={t(`home.status.${status}`)} />
-      }
-      onPress={() => openLink(entry.link)}
-    />
+      onPress={() => openLink(entry.link)}>
+      <Stack row>
+        <Stack grow>
+          <Text ink="accent">{withKind ? `${t(`home.kinds.${entry.kind}`)} · ${when}` : when}</Text>
+        </Stack>
+        {entry.due && <Chip tone={late ? 'bad' : 'warn'} label={t(`home.status.${status}`)} />}
+      </Stack>
+    </Row>
   );
 }

@@ -2,12 +2,12 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
-import {Icon} from 'components/Icon';
+import {IconDisc} from 'components/IconDisc';
 import {Tap} from 'components/Tap';
 import {Text} from 'components/Text';
 import {useMenu} from 'layouts/area';
 import {useWide} from 'lib/useWide';
-import {colors, radius, space} from 'theme';
+import {radius, space} from 'theme';
 
 /** The drawer's entries for this user, one tap away. */
 export function Shortcuts(): ReactNode {
@@ -15,7 +15,7 @@ export function Shortcuts(): ReactNode {
   const {stacks, openStack} = useMenu();
   const wide = useWide();
   const shown = stacks.filter(
-    ({root, onlyWithCount}) => root !== 'Home' && root !== 'Settings' && !onlyWithCount,
+    ({root, group, onlyWithCount}) => root !== 'Home' && group !== 'foot' && !onlyWithCount,
   );
   return (
     <Card flush title={t('home.shortcuts')}>
@@ -26,9 +26,7 @@ export function Shortcuts(): ReactNode {
             role="link"
             onPress={() => openStack(root)}
             style={[styles.tile, wide && styles.narrowTile]}>
-            <View style={styles.disc}>
-              <Icon name={icon} size={24} color={colors.tones.warn.ink} />
-            </View>
+            <IconDisc icon={icon} size={44} />
             <Text centered size="small">
               {t(label)}
             </Text>
@@ -56,9 +54,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.large,
   },
   narrowTile: {width: '25%'},
-  disc: {
-    padding: space(2.5),
-    borderRadius: radius.round,
-    backgroundColor: colors.tones.warn.ground,
-  },
 });

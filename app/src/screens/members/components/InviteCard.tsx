@@ -35,6 +35,9 @@ export function InviteCard({company, code}: {company: string; code: string}): Re
           style={styles.code}>
           {code}
         </Text>
+        <Text centered ink="muted">
+          {t('members.inviteHint')}
+        </Text>
         <Stack row>
           <Button
             grow

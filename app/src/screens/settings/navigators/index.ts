@@ -15,7 +15,7 @@ export const settings: AppArea = {
       root: 'Settings',
       label: 'settings.title',
       icon: 'cog-outline',
-      group: 'personal',
+      group: 'foot',
       audience: 'everyone',
       screens: {
         Settings: {component: Settings, path: 'settings'},
