@@ -47,15 +47,18 @@ const wholePunches: Query<'punches', PunchRow> = ({sql}, userIds, {companyId, st
     .where('at', '<', end)
     .where('companyId', '=', companyId);
 
+const BARE = ['id', 'kind', 'at', 'lat', 'lng', 'closureId'];
 type PackedPunch = [string, PunchKind, number, number | null, number | null, string | null];
 
 /** One JSON text a person: parsing it is twice as quick as having the driver build each row. */
-const packedPunches: Query<'punches', {json: string}> = (reader, userIds, scope) =>
-  wholePunches(reader, userIds, scope)
-    .clearSelect()
-    .select('userId')
-    .select(jsonRows(reader, ['id', 'kind', 'at', 'lat', 'lng', 'closureId']).as('json'))
-    .groupBy('userId');
+const packedPunches =
+  (columns: string[]): Query<'punches', {json: string}> =>
+  (reader, userIds, scope) =>
+    wholePunches(reader, userIds, scope)
+      .clearSelect()
+      .select('userId')
+      .select(jsonRows(reader, columns).as('json'))
+      .groupBy('userId');
 
 const absences: Query<'absences', Absence> = ({sql}, userIds, {companyId, start, end}) =>
   sql
@@ -100,20 +103,28 @@ function loader<Table extends keyof Tables, Row>(query: Query<Table, Row>): Load
 const loadStays = loader(stays);
 const loadAbsences = loader(absences);
 const loadAdjustments = loader(adjustments);
-const loadPacked = loader(packedPunches);
 
-const loadBarePunches: Loader<PunchFact> = async (...args) => {
-  const packedOf = await loadPacked(...args);
-  return userId =>
-    (JSON.parse(packedOf(userId)[0]?.json ?? '[]') as PackedPunch[]).map(row => ({
-      id: row[0],
-      kind: row[1],
-      at: row[2],
-      lat: row[3],
-      lng: row[4],
-      closureId: row[5],
-    }));
-};
+function packedLoader<Packed, P>(columns: string[], unpack: (row: Packed) => P): Loader<P> {
+  const loadPacked = loader(packedPunches(columns));
+  return async (...args) => {
+    const packedOf = await loadPacked(...args);
+    return userId => (JSON.parse(packedOf(userId)[0]?.json ?? '[]') as Packed[]).map(unpack);
+  };
+}
+
+const barePunch = (row: [...PackedPunch, ...unknown[]]): PunchFact => ({
+  id: row[0],
+  kind: row[1],
+  at: row[2],
+  lat: row[3],
+  lng: row[4],
+  closureId: row[5],
+});
+
+export type NotedPunch = PunchFact & Pick<PunchRow, 'accuracyM' | 'flags' | 'note'>;
+
+const notedPunch = (row: [...PackedPunch, number | null, string, string | null]): NotedPunch =>
+  Object.assign(barePunch(row), {accuracyM: row[6], flags: row[7], note: row[8]});
 
 export interface StoredFacts<P extends PunchFact> extends Facts<P> {
   /** Undone ones too. */
@@ -151,9 +162,14 @@ const factsLoader =
   };
 
 /** What the judge needs for up to a few hundred people, in four queries. */
-export const loadFacts = factsLoader(loadBarePunches);
+export const loadFacts = factsLoader(packedLoader(BARE, barePunch));
 
-/** The same with every column of each punch, for trails and exports. */
+/** The same with what an export shows of each punch. */
+export const loadNotedFacts = factsLoader(
+  packedLoader([...BARE, 'accuracyM', 'flags', 'note'], notedPunch),
+);
+
+/** The same with every column of each punch, for trails. */
 export const loadFullFacts = factsLoader(loader(wholePunches));
 
 /** One person's days. */

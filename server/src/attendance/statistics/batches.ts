@@ -28,6 +28,8 @@ export interface Survey<Who, P extends PunchFact> {
   people: readonly Who[];
   range: DateRange;
   load: Load<P>;
+  /** Fewer than usual, for a `load` that is slower. */
+  personDays?: number;
 }
 
 /** Each person with their facts. They are loaded a batch at a time, and other requests run between. */
@@ -37,9 +39,10 @@ export async function* withFacts<Who extends {id: string}, P extends PunchFact>(
   people,
   range,
   load,
+  personDays = PERSON_DAYS_PER_BATCH,
 }: Survey<Who, P>): AsyncGenerator<{person: Who; facts: Facts<P>}> {
   const {start, end} = reachOf(range);
-  const size = Math.ceil((PERSON_DAYS_PER_BATCH * DAY) / (end - start));
+  const size = Math.ceil((personDays * DAY) / (end - start));
   for (let first = 0; first < people.length; first += size) {
     await letOthersRun();
     const batch = people.slice(first, first + size);
