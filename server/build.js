@@ -7,7 +7,6 @@ const path = relative => fileURLToPath(new URL(relative, import.meta.url));
 await build({
   entryPoints: {
     workplace: path('src/cli.ts'),
-    fileWriter: path('src/exports/fileWriter.ts'),
     calendarReader: path('src/attendance/rules/ics/calendarReader.ts'),
     readerThread: path('src/db/readerThread.js'),
     sample: path('src/learning/sample.mp3'),

@@ -4,7 +4,7 @@ import type {Reminder} from '@workplace/core/home';
 import type {DateRange} from '@workplace/core/time';
 import type {Actor} from './accounts/actor';
 import type {Database, Transaction} from './db/database';
-import type {Sheet} from './exports/sheet';
+import type {Sheets} from './exports/sheet';
 import type {Serve} from './http/serve';
 import type {FileStore} from './media/store';
 import type {HolderKind} from './media/tables';
@@ -27,7 +27,7 @@ export interface Departure {
 }
 
 export type MediaGuard = (context: Context, actor: Actor, holderId: string) => Promise<boolean>;
-export type Exporter = (context: Context, actor: Actor, range: DateRange) => Promise<Sheet[]>;
+export type Exporter = (context: Context, actor: Actor, range: DateRange) => Sheets;
 
 /** One part of the product. Its optional members are how shared features learn about it. */
 export interface Area {

@@ -10,3 +10,30 @@ export interface Sheet {
   headers: string[];
   rows: Cell[][];
 }
+
+/** Whole sheets, or sheets in parts: a name that comes again adds its rows, which are then let go. */
+export type Sheets = Promise<Sheet[]> | AsyncIterable<Sheet>;
+
+export interface ExportFile {
+  filename: string;
+  bytes: Buffer;
+}
+
+/** Some rows of the sheet that has this place, from 0, among those of its export. */
+export type Part = Sheet & {place: number};
+
+/** Writes the files of one export in one format. */
+export interface Writer {
+  /** The first part of a sheet begins it. */
+  add(part: Part): Promise<void>;
+  /** The bytes made so far. */
+  size(): number;
+  finish(stem: string): Promise<ExportFile[]>;
+}
+
+export function plain(cell: Cell): string | number {
+  if (cell === null || typeof cell !== 'object') {
+    return cell ?? '';
+  }
+  return 'date' in cell ? cell.date : cell.dateTime.replace('T', ' ');
+}

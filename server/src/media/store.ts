@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {mkdir, open, readFile, rename, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
+import type {Readable} from 'node:stream';
 import {MINUTE} from '@workplace/core/time';
 import {SetupError, type Bucket, type Settings} from '../settings';
 
@@ -14,7 +15,7 @@ export interface FileStore {
 }
 
 /** Writes a file that is either whole or absent. */
-export async function writeDurably(file: string, bytes: Buffer): Promise<void> {
+export async function writeDurably(file: string, bytes: Buffer | Readable): Promise<void> {
   const partial = `${file}.${randomUUID()}.partial`;
   try {
     await writeFile(partial, bytes, {flush: true});

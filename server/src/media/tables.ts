@@ -1,5 +1,6 @@
-/** The kinds of record that can hold a file. Each has a guard in its area's `mediaGuards`. */
-export type HolderKind = 'avatar' | 'punch' | 'announcement' | 'clip' | 'note' | 'learningItem';
+/** The kinds of record that can hold a file. Without a guard in `mediaGuards`, nobody may fetch it. */
+export type HolderKind =
+  'avatar' | 'punch' | 'announcement' | 'clip' | 'note' | 'learningItem' | 'mail';
 
 export interface MediaRow {
   id: string;

@@ -5,16 +5,15 @@ import {isMember, type Actor} from '../../accounts/actor';
 import type {Exporter} from '../../area';
 import type {Reader} from '../../db/database';
 import type {Cell, Sheet} from '../../exports/sheet';
-import {loadFullFacts} from '../facts';
+import {loadNotedFacts, type NotedPunch} from '../facts';
 import {policyOf} from '../policy';
 import {flagsOf} from '../punchStore';
-import type {PunchRow} from '../tables';
 import {judgeAll, type JudgedPerson} from './batches';
 import {rosterOf, visibleTo, type Colleague} from './roster';
 import {toTeamRow} from './table';
 import {FIGURE_WORDS, FLAG_WORDS, KIND_WORDS, STATUS_WORDS, WORDS} from './words';
 
-type Judged = JudgedPerson<Colleague, PunchRow>;
+type Judged = JudgedPerson<Colleague, NotedPunch>;
 
 /** A sheet's columns after the name and email, and what one person adds under them. */
 interface Layout {
@@ -112,27 +111,30 @@ const punches: LayoutIn = language => ({
     ),
 });
 
-async function fill(
+async function* fill(
   reader: Reader,
   actor: Actor,
   range: DateRange,
   wanted: LayoutIn[],
-): Promise<Sheet[]> {
+): AsyncGenerator<Sheet> {
   if (!isMember(actor)) {
     throw refuse.noCompany();
   }
   const {language} = actor;
   const policy = await policyOf(reader, actor.companyId);
   const people = await rosterOf(reader, await visibleTo(reader, actor), range);
-  const sheets = wanted.map(layout => ({...layout(language, range), rows: [] as Cell[][]}));
-  for await (const judged of judgeAll({reader, policy, people, range, load: loadFullFacts})) {
+  const who = [WORDS.name[language], WORDS.email[language]];
+  const sheets = wanted
+    .map(layout => layout(language, range))
+    .map(sheet => ({...sheet, headers: [...who, ...sheet.headers]}));
+  yield* sheets.map(sheet => ({...sheet, rows: []}));
+  const survey = {reader, policy, people, range, load: loadNotedFacts, personDays: 500};
+  for await (const judged of judgeAll(survey)) {
     const {name, email} = judged.person;
-    for (const {rows, rowsOf} of sheets) {
-      rowsOf(judged).forEach(row => rows.push([name, email, ...row]));
+    for (const sheet of sheets) {
+      yield {...sheet, rows: sheet.rowsOf(judged).map(row => [name, email, ...row])};
     }
   }
-  const who = [WORDS.name[language], WORDS.email[language]];
-  return sheets.map(({name, headers, rows}) => ({name, headers: [...who, ...headers], rows}));
 }
 
 export const exportPunches: Exporter = ({db}, actor, range) => fill(db, actor, range, [punches]);
