@@ -11,7 +11,7 @@ import {adminShelves, userShelf} from '../shelves';
 import type {CustomerRow} from '../tables';
 import {instantsOf} from './span';
 
-const BATCH = 500;
+const BATCH = 250;
 
 // The importer knows the first eight headings, and none of the log's, so the file imports back.
 const CUSTOMERS = {
@@ -63,8 +63,24 @@ const WORDS: Record<Method | CustomerRow['scope'] | 'reserve', Text> = {
   reserve: {en: 'Reserve', zh: '储备'},
 };
 
+const COLUMNS = [
+  'id',
+  'scope',
+  'ownerId',
+  'name',
+  'org',
+  'title',
+  'phone',
+  'email',
+  'addressText',
+  'tags',
+  'lastContactAt',
+  'createdAt',
+] as const;
+type Exported = Pick<CustomerRow, (typeof COLUMNS)[number] | 'nextFollowUpAt' | 'status'>;
+
 /** A person's own customers and, for an admin alone, the company's: a batch at a time, by name. */
-async function* exportable(reader: Reader, actor: Actor): AsyncGenerator<CustomerRow[]> {
+async function* exportable(reader: Reader, actor: Actor): AsyncGenerator<Exported[]> {
   const shelves = [
     {holder: userShelf(actor.userId), scope: 'personal' as const},
     ...adminShelves(actor).map(holder => ({holder, scope: 'company' as const})),
@@ -74,8 +90,7 @@ async function* exportable(reader: Reader, actor: Actor): AsyncGenerator<Custome
       const rows = reader.sql
         .selectFrom('customerShelves as shelf')
         .innerJoin('customers', 'id', 'customerId')
-        .selectAll('customers')
-        .select('sortName')
+        .select([...COLUMNS, 'customers.nextFollowUpAt', 'shelf.status', 'sortName'])
         .where('holder', '=', holder)
         .where('shelf.status', '=', status)
         .where('scope', '=', scope);
@@ -98,19 +113,25 @@ async function* exportable(reader: Reader, actor: Actor): AsyncGenerator<Custome
   }
 }
 
+const sheet = ([name, ...headers]: readonly [string, ...string[]], rows: Cell[][]): Sheet => ({
+  name,
+  headers,
+  rows,
+});
+
 /** Every customer, whatever the range; the range chooses the follow-ups on the second sheet. */
-export async function exportCustomers(
+export async function* exportCustomers(
   reader: Reader,
   actor: Actor,
   range: DateRange,
-): Promise<Sheet[]> {
+): AsyncGenerator<Sheet> {
   const {language, timeZone: zone} = actor;
   const [start, end] = instantsOf(range, zone);
   const moment = (at: number | null): Cell =>
     at === null ? null : {dateTime: wallClock(at, zone)};
-  const customers: Cell[][] = [];
   const log: {at: number; cells: Cell[]}[] = [];
 
+  yield sheet(CUSTOMERS[language], []);
   for await (const batch of exportable(reader, actor)) {
     const byId = new Map(batch.map(row => [row.id, row]));
     const entries = await reader.sql
@@ -124,6 +145,7 @@ export async function exportCustomers(
       ...batch.map(row => row.ownerId),
       ...entries.map(entry => entry.authorId),
     ]);
+    const customers: Cell[][] = [];
     for (const row of batch) {
       const list = [row.scope, ...(row.status === 'reserve' ? [row.status] : [])];
       customers.push([
@@ -135,6 +157,7 @@ export async function exportCustomers(
         ...[moment(row.lastContactAt), moment(row.createdAt), zone],
       ]);
     }
+    yield sheet(CUSTOMERS[language], customers);
     for (const {customerId, authorId, at, method, text} of entries) {
       const {name = null, org = null} = byId.get(customerId) ?? {};
       const cells = [
@@ -150,11 +173,6 @@ export async function exportCustomers(
     }
   }
 
-  const sheet = ([name, ...headers]: readonly [string, ...string[]], rows: Cell[][]): Sheet => ({
-    name,
-    headers,
-    rows,
-  });
   const logRows = log.sort((a, b) => a.at - b.at).map(entry => entry.cells);
-  return [sheet(CUSTOMERS[language], customers), sheet(LOG[language], logRows)];
+  yield sheet(LOG[language], logRows);
 }
