@@ -3,6 +3,7 @@ import {isSampleEmail, sampleApi} from '@workplace/core/sample';
 import {startSession} from '../accounts/sessions';
 import {readMe} from '../accounts/users';
 import type {Area} from '../area';
+import {deleteOldSamples} from './expiry';
 import {inProcess} from './inProcess';
 import {addVisitorsSite} from './rules';
 import {leadsFor} from './company';
@@ -31,4 +32,7 @@ export const sample: Area = {
       return {};
     });
   },
+
+  // Deleting a user reads whole tables, which a real company's punches should not wait for.
+  cleanUp: async context => (context.settings.standIn ? deleteOldSamples(context) : undefined),
 };
