@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {readdir} from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
-import {expect, test} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {accountsApi} from '@workplace/core/accounts';
 import {companiesApi} from '@workplace/core/companies';
 import {MAX_MEDIA_BYTES, mediaApi} from '@workplace/core/media';
@@ -94,4 +94,17 @@ test('senders that stall hold up no other upload, and leave nothing behind when 
   expect(after.filter(name => !before.includes(name))).toEqual([
     path.join('media', url.slice(-36)),
   ]);
+});
+
+test('files that could not be deleted are deleted at a later clean-up', async () => {
+  const server = await testServer();
+  const ann = await server.person('Ann');
+  const files = () => readdir(path.join(server.dataDir, 'media'));
+  const before = await files();
+  await Promise.all(Array.from({length: 25}, () => ann.upload()));
+  server.at('2026-06-06 00:00');
+  vi.spyOn(server.context.files, 'remove').mockRejectedValueOnce(new Error('The store is down'));
+  await expect(server.cleanUp()).rejects.toThrow('The store is down');
+  await server.cleanUp();
+  expect(await files()).toEqual(before);
 });

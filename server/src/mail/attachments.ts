@@ -4,6 +4,7 @@ import {Readable} from 'node:stream';
 import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {DAY} from '@workplace/core/time';
 import type {Context} from '../area';
+import {readWhole} from '../media/store';
 import {queueMail, type Attachment, type Mail} from './queue';
 
 /** Encoding this much takes about a millisecond. */
@@ -48,7 +49,7 @@ export async function opened(
   if ('content' in attachment) {
     return attachment;
   }
-  const bytes = await files.get(attachment.mediaId);
+  const bytes = await readWhole(files, attachment.mediaId);
   if (!bytes) {
     throw new Error(`The media store has no file ${attachment.mediaId}`);
   }

@@ -8,6 +8,7 @@ import type {Area, Context} from '../area';
 import {spend, type Allowance} from '../db/allowance';
 import type {Reader} from '../db/database';
 import {found} from '../db/records';
+import {deleteDiscarded} from './discard';
 import {mediaUrlOf} from './hold';
 import {pixelsOf} from './pixels';
 import type {MediaRow} from './tables';
@@ -102,17 +103,12 @@ export const media: Area = {
       if (!(await maySee(context, actor, row))) {
         throw refuse.notFound();
       }
-      const bytes = found(await context.files.get(row.id));
-      return reply.type(row.mimeType).header('content-disposition', 'attachment').send(bytes);
+      // A stream, so that many slow readers do not each hold a whole file in memory.
+      const stream = found(await context.files.open(row.id));
+      const headers = {'content-disposition': 'attachment', 'content-length': row.bytes};
+      return reply.type(row.mimeType).headers(headers).send(stream);
     });
   },
 
-  async cleanUp({db, files}) {
-    const discarded = await db.write(({sql}) =>
-      sql.deleteFrom('media').where('discardAt', '<=', Date.now()).returning('id').execute(),
-    );
-    for (const {id} of discarded) {
-      await files.remove(id);
-    }
-  },
+  cleanUp: deleteDiscarded,
 };

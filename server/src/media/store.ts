@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {mkdir, open, readFile, rename, rm, writeFile} from 'node:fs/promises';
+import {mkdir, open, rename, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import type {Readable} from 'node:stream';
+import {Readable} from 'node:stream';
+import {buffer} from 'node:stream/consumers';
+import type {ReadableStream} from 'node:stream/web';
 import {MINUTE} from '@workplace/core/time';
 import {SetupError, type Bucket, type Settings} from '../settings';
 
@@ -10,8 +12,13 @@ export interface FileStore {
   /** Resolves once the bytes would survive a power cut. */
   put(id: string, bytes: Buffer): Promise<void>;
   /** Nothing if there is no such file. A store that cannot answer throws. */
-  get(id: string): Promise<Buffer | undefined>;
+  open(id: string): Promise<Readable | undefined>;
   remove(id: string): Promise<void>;
+}
+
+export async function readWhole(files: FileStore, id: string): Promise<Buffer | undefined> {
+  const stream = await files.open(id);
+  return stream && buffer(stream);
 }
 
 /** Writes a file that is either whole or absent. */
@@ -35,9 +42,11 @@ export async function folderStore(dataDir: string): Promise<FileStore> {
   await mkdir(folder, {recursive: true});
   return {
     put: (id, bytes) => writeDurably(path.join(folder, id), bytes),
-    get: id =>
-      readFile(path.join(folder, id)).catch((error: NodeJS.ErrnoException) =>
-        error.code === 'ENOENT' ? undefined : Promise.reject(error),
+    open: id =>
+      open(path.join(folder, id)).then(
+        file => file.createReadStream(),
+        (error: NodeJS.ErrnoException) =>
+          error.code === 'ENOENT' ? undefined : Promise.reject(error),
       ),
     remove: id => rm(path.join(folder, id), {force: true}),
   };
@@ -47,16 +56,16 @@ async function bucketStore({url, ...keys}: Bucket): Promise<FileStore> {
   const {AwsClient} = await import('aws4fetch');
   const client = new AwsClient({...keys, service: 's3', retries: 2});
 
-  async function ask(method: string, id: string, bytes?: Buffer): Promise<Buffer | undefined> {
+  async function ask(method: string, id: string, bytes?: Buffer): Promise<Response | undefined> {
     const body = bytes && new Uint8Array(bytes);
-    const signal = AbortSignal.timeout(MINUTE);
+    // It covers the body too, which a phone on a weak signal may take 90 seconds to read.
+    const signal = AbortSignal.timeout(2 * MINUTE);
     const reply = await client.fetch(`${url}/${id}`, {method, body, signal});
-    const content = Buffer.from(await reply.arrayBuffer());
     if (reply.ok) {
-      return content;
+      return reply;
     }
     // A missing bucket is a 404 too, and must not pass for a missing file.
-    const code = /<Code>(\w+)</.exec(String(content))?.[1];
+    const code = /<Code>(\w+)</.exec(await reply.text())?.[1];
     if (code === 'NoSuchKey') {
       return undefined;
     }
@@ -72,11 +81,14 @@ async function bucketStore({url, ...keys}: Bucket): Promise<FileStore> {
   }
   return {
     put: async (id, bytes) => {
-      await ask('PUT', id, bytes);
+      await (await ask('PUT', id, bytes))?.arrayBuffer();
     },
-    get: id => ask('GET', id),
+    open: async id => {
+      const reply = await ask('GET', id);
+      return reply && Readable.fromWeb(reply.body as ReadableStream);
+    },
     remove: async id => {
-      await ask('DELETE', id);
+      await (await ask('DELETE', id))?.arrayBuffer();
     },
   };
 }

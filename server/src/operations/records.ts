@@ -1,7 +1,7 @@
 import {sql, type Kysely} from 'kysely';
 import type {Transaction} from '../db/database';
 import {connect, migrate} from '../db/open';
-import type {FileStore} from '../media/store';
+import {readWhole, type FileStore} from '../media/store';
 import type {MediaRow} from '../media/tables';
 import {SetupError, type Settings} from '../settings';
 import {countRows, tablesOf} from './catalogue';
@@ -58,7 +58,7 @@ export async function copyFiles(
 ): Promise<CopiedFiles> {
   const copied: CopiedFiles = {files: 0, lost: []};
   async function copy(row: MediaRow): Promise<void> {
-    const bytes = await from.get(row.id);
+    const bytes = await readWhole(from, row.id);
     if (bytes?.length === row.bytes) {
       await to.put(row.id, bytes);
       copied.files++;

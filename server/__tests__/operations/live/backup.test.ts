@@ -1,7 +1,7 @@
 import {readFile, rm, truncate, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {expect, test} from 'vitest';
-import {openStore} from '../../../src/media/store';
+import {openStore, readWhole} from '../../../src/media/store';
 import {readSettings} from '../../../src/settings';
 import {testServer} from '../../support/server';
 import {readEverything, fillEveryArea} from '../everyArea';
@@ -61,7 +61,7 @@ test.for([SMALL, LARGE])(
     expect(restored.map(punch => punch.id)).toEqual(expect.arrayContaining(answered));
     const files = await openStore(readSettings(false, target));
     for (const {id} of restored.filter(punch => punch.photoUrl)) {
-      expect(await files.get(id)).toEqual(photoOf(id));
+      expect(await readWhole(files, id)).toEqual(photoOf(id));
     }
   },
 );
