@@ -41,6 +41,9 @@ export interface Area {
   /** What waits for the actor now or falls due by `until`, worded in the actor's language. */
   reminders?(context: Context, actor: Actor, until: number): Promise<Reminder[]>;
   exporters?: Partial<Record<ExportKind, Exporter>>;
-  /** Runs hourly. No answer may depend on it having run, and running it twice must be harmless. */
-  cleanUp?(context: Context): Promise<void>;
+  /**
+   * Runs hourly. No answer may depend on it having run, and running it twice must be harmless.
+   * Long work asks `isStopped` between its steps.
+   */
+  cleanUp?(context: Context, isStopped: () => boolean): Promise<void>;
 }

@@ -64,7 +64,7 @@ export function startJobs(context: Context): Worker {
     for (const area of context.areas) {
       if (!isStopped()) {
         await area
-          .cleanUp?.(context)
+          .cleanUp?.(context, isStopped)
           .catch((error: Error) => context.log.error(`A clean-up failed: ${error.stack}`));
       }
     }

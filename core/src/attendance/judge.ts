@@ -2,7 +2,7 @@ import {DAY, type DateRange} from '../time/dates';
 import type {Day, JudgedPunch, PunchRole} from './day';
 import type {Facts, PunchFact} from './facts';
 import {judgeDay} from './judgeDay';
-import {placePunches} from './placing';
+import {lastChanceToClose, placePunches} from './placing';
 import type {Rulebook} from './rulebook';
 import type {Span} from './spans';
 
@@ -86,4 +86,20 @@ export function judgePunch<P extends PunchFact>(
 /** The span whose punches and absences can bear on the dates of `range`, in any zone. */
 export function reachOf({from, to}: DateRange): Span {
   return {start: Date.parse(from) - 3 * DAY, end: Date.parse(to) + 4 * DAY};
+}
+
+export interface Settling {
+  /** Punches from here on cannot change the days, once they are all over. */
+  punchesUntil: number;
+  /** When the clock alone may next change one of them. Null once they are all over. */
+  expiresAt: number | null;
+}
+
+/** What can still change these days, while rules, absences and adjustments stay as they are. */
+export function settlingOf(days: readonly Day[]): Settling {
+  const lastChances = days.map(({workDate}) => lastChanceToClose(workDate, workDate.end));
+  return {
+    punchesUntil: Math.max(...lastChances) + 1,
+    expiresAt: days.find(day => !day.over)?.workDate.end ?? null,
+  };
 }

@@ -22,6 +22,7 @@ const byTime = (a: PunchFact, b: PunchFact): number =>
   PUNCH_KINDS.indexOf(a.kind) - PUNCH_KINDS.indexOf(b.kind) ||
   (a.id < b.id ? -1 : 1);
 
+/** The last instant at which an out can close a stretch begun at `since`. */
 export function lastChanceToClose({shift, end}: WorkDate, since: number): number {
   // The shift outlasts the line only when an everyday date follows a night shift.
   return Math.max(

@@ -1,6 +1,8 @@
 import moment from 'moment-timezone';
 import {MINUTE, toIso} from './dates';
 
+export const ZONE_DATA_VERSION = moment.tz.dataVersion;
+
 export const isTimeZone = (name: string): boolean =>
   /^[A-Za-z][\w+/-]{1,63}$/.test(name) && Boolean(moment.tz.zone(name)?.untils);
 

@@ -63,7 +63,7 @@ export async function testServer({standIn = true, env = {}} = {}) {
     /** Runs the hourly clean-up now. */
     async cleanUp() {
       for (const area of running.context.areas) {
-        await area.cleanUp?.(running.context);
+        await area.cleanUp?.(running.context, () => false);
       }
     },
     listen: person => listen(server, person),

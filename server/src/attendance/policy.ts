@@ -16,6 +16,7 @@ import {prepared} from '../db/prepared';
 export interface Policy {
   companyId: string;
   rulebook: Rulebook;
+  assignments: readonly Assignment[];
   assignmentsOf(userId: string): Assignment[];
 }
 
@@ -66,7 +67,8 @@ async function readPolicy(reader: Reader, companyId: string): Promise<Policy> {
   return {
     companyId,
     rulebook: new Rulebook({timeZone, closures, rules: await readRules(reader, companyId)}),
-    assignmentsOf: groupBy(assignments.sort(byEffectiveDate), row => row.userId),
+    assignments: assignments.sort(byEffectiveDate),
+    assignmentsOf: groupBy(assignments, row => row.userId),
   };
 }
 

@@ -5,6 +5,7 @@ import type {
   CalendarEntry,
   Closure,
   PunchFact,
+  Settling,
 } from '@workplace/core/attendance';
 
 interface Owned {
@@ -42,6 +43,22 @@ export interface ClosureRow extends Closure {
   reopenReason: string | null;
 }
 
+/** One person's month as it was judged, with what it was judged from. */
+export interface MonthSummaryRow extends Owned, Settling {
+  month: string;
+  /** A digest of the server's code and the company's policy. */
+  basis: string;
+  recordCount: number;
+  punchCount: number;
+  judgedAt: number;
+  /** JSON. */
+  summary: string;
+}
+
+/**
+ * Stored months notice changes by counting. So punches, absences and adjustments are never deleted
+ * or edited, except that an adjustment can be undone once.
+ */
 export interface AttendanceTables {
   /** `stamp` is random, so that a change that was rolled back is never mistaken for a later one. */
   attendanceRevisions: {companyId: string; revision: number; stamp: string};
@@ -62,4 +79,5 @@ export interface AttendanceTables {
   punchReviews: {punchId: string; reviewedBy: string; reviewedAt: number};
   absences: Absence & Owned;
   adjustments: AdjustmentRow;
+  monthSummaries: MonthSummaryRow;
 }

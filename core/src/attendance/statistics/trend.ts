@@ -13,11 +13,21 @@ export const trendPointSchema = z.object({
 });
 export type TrendPoint = z.infer<typeof trendPointSchema>;
 
-export function addToTrend(point: TrendPoint, day: Day): void {
-  point.attended += Number(day.attended);
-  point.arrivals += Number(day.attended && day.expected !== null);
-  point.late += Number(day.exceptions.includes('late'));
-  point.workedMin += day.workedMin;
+/** What one person's day adds to its point. */
+export type TrendShare = [attended: number, arrivals: number, late: number, workedMin: number];
+
+export const trendShareOf = (day: Day): TrendShare => [
+  Number(day.attended),
+  Number(day.attended && day.expected !== null),
+  Number(day.exceptions.includes('late')),
+  day.workedMin,
+];
+
+export function addToTrend(point: TrendPoint, share: TrendShare): void {
+  point.attended += share[0];
+  point.arrivals += share[1];
+  point.late += share[2];
+  point.workedMin += share[3];
 }
 
 /** Whole percent, rounded down so that 100 means that nobody was late. Null without arrivals. */

@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {totalsOf, reachOf, statisticsRefusals, type MonthStatus} from '@workplace/core/attendance';
+import {reachOf, statisticsRefusals, type MonthStatus} from '@workplace/core/attendance';
 import {addDays, instantAt, monthRange, toIso, type DateRange} from '@workplace/core/time';
 import type {MemberActor} from '../../accounts/actor';
 import {peopleNamed} from '../../accounts/users';
 import {pendingAttendanceRequests, type PendingRequest} from '../../approvals/pending';
+import type {Context} from '../../area';
 import {memberIdsOf} from '../../companies/queries';
 import type {Reader, Transaction} from '../../db/database';
 import {publish} from '../../events/publish';
@@ -12,6 +13,7 @@ import {policyOf, revisePolicy, type Policy} from '../policy';
 import {endOfRange} from '../rules/assigned';
 import {judgeAll} from './batches';
 import {rosterOf, wholeCompany} from './roster';
+import {summariesOf} from './summaries';
 
 async function isOver(reader: Reader, policy: Policy, {to}: DateRange): Promise<boolean> {
   const range = {from: to, to};
@@ -48,28 +50,28 @@ async function undecidedIn(
 }
 
 async function blemishesIn(
-  reader: Reader,
+  context: Context,
   policy: Policy,
   range: DateRange,
 ): Promise<Pick<MonthStatus, 'missingCount' | 'absentDays' | 'heldPunches'>> {
-  const people = await rosterOf(reader, wholeCompany(policy.companyId), range);
+  const people = await rosterOf(context.db, wholeCompany(policy.companyId), range);
   const found = {missingCount: 0, absentDays: 0, heldPunches: 0};
-  for await (const {days} of judgeAll({reader, policy, people, range, load: loadFacts})) {
-    const totals = totalsOf(days);
-    found.missingCount += totals.missingCount;
-    found.absentDays += totals.absentDays;
-    for (const day of days) {
-      found.heldPunches += day.punches.filter(one => one.role === 'held').length;
+  for await (const batch of summariesOf(context, policy, people, range)) {
+    for (const {summary} of batch) {
+      found.missingCount += summary.totals.missingCount;
+      found.absentDays += summary.totals.absentDays;
+      found.heldPunches += summary.heldPunches;
     }
   }
   return found;
 }
 
 export async function readMonth(
-  reader: Reader,
+  context: Context,
   companyId: string,
   month: string,
 ): Promise<MonthStatus> {
+  const reader = context.db;
   const range = monthRange(month);
   const policy = await policyOf(reader, companyId);
   const closed = policy.rulebook.closureOn(range.from) !== null;
@@ -96,7 +98,7 @@ export async function readMonth(
       applicant: named(applicantId),
       approver: named(approverId),
     })),
-    ...(await blemishesIn(reader, policy, range)),
+    ...(await blemishesIn(context, policy, range)),
     history: closings.map(({id, closedBy, closedAt, reopenedBy, reopenedAt, reopenReason}) => ({
       id,
       closed: {by: named(closedBy), at: toIso(closedAt)},

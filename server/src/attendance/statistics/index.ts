@@ -4,13 +4,16 @@ import {closeMonth, readMonth, reopenMonth} from './closing';
 import {listFlagged, setReviewed} from './flagged';
 import {teamOf} from './roster';
 import {exportAttendance, exportPunches} from './sheets';
+import {prepareMonths} from './summaries';
 import {readTable, readTrend} from './table';
 import {countToday, listToday} from './today';
 
 export const statistics: Area = {
-  routes(serve, {db}) {
+  routes(serve, context) {
+    const {db} = context;
+
     serve(statisticsApi.team, async ({actor, query}) =>
-      readTable(db, await teamOf(db, actor), query, query.cursor),
+      readTable(context, await teamOf(db, actor), query, query.cursor),
     );
 
     serve(statisticsApi.today, async ({actor}) => countToday(db, await teamOf(db, actor)));
@@ -20,7 +23,7 @@ export const statistics: Area = {
     );
 
     serve(statisticsApi.trend, async ({actor, query}) => ({
-      points: await readTrend(db, await teamOf(db, actor), query),
+      points: await readTrend(context, await teamOf(db, actor), query),
     }));
 
     serve(statisticsApi.flagged, async ({actor, query}) =>
@@ -32,7 +35,9 @@ export const statistics: Area = {
       return {};
     });
 
-    serve(statisticsApi.month, ({actor, params}) => readMonth(db, actor.companyId, params.month));
+    serve(statisticsApi.month, ({actor, params}) =>
+      readMonth(context, actor.companyId, params.month),
+    );
 
     serve(statisticsApi.close, async ({actor, params}) => {
       await db.write(tx => closeMonth(tx, actor, params.month));
@@ -46,4 +51,5 @@ export const statistics: Area = {
   },
 
   exporters: {punches: exportPunches, attendance: exportAttendance},
+  cleanUp: prepareMonths,
 };

@@ -10,7 +10,7 @@ import {policyOf} from '../policy';
 import {flagsOf} from '../punchStore';
 import {judgeAll, type JudgedPerson} from './batches';
 import {rosterOf, visibleTo, type Colleague} from './roster';
-import {toTeamRow} from './table';
+import {summarise} from './summary';
 import {FIGURE_WORDS, FLAG_WORDS, KIND_WORDS, STATUS_WORDS, WORDS} from './words';
 
 type Judged = JudgedPerson<Colleague, NotedPunch>;
@@ -36,8 +36,8 @@ const summary: LayoutIn = language => ({
         : [name];
     }),
   ],
-  rowsOf(judged) {
-    const {rules, totals} = toTeamRow(judged);
+  rowsOf({stays, days}) {
+    const {rules, totals} = summarise(stays, days);
     const figures = FIGURE_NAMES.flatMap(figure =>
       isDuration(figure) ? [totals[figure], decimalHours(totals[figure])] : [totals[figure]],
     );

@@ -1,54 +1,39 @@
 import type {Page} from '@workplace/core';
-import {addToTrend, totalsOf, type TeamRow, type TrendPoint} from '@workplace/core/attendance';
+import {addToTrend, type TeamRow, type TrendPoint} from '@workplace/core/attendance';
 import {datesIn, type DateRange} from '@workplace/core/time';
-import type {Reader} from '../../db/database';
-import {loadFacts} from '../facts';
+import type {Context} from '../../area';
 import {policyOf} from '../policy';
-import {isServed, judgeAll, type JudgedPerson} from './batches';
-import {firstFilled, rosterOf, rosterPage, type Colleague, type Team} from './roster';
-
-export function toTeamRow({person, stays, days}: JudgedPerson<Colleague>): TeamRow {
-  const rules = new Map<string, string>();
-  for (const day of days) {
-    const {ruleId, version} = day.workDate;
-    if (ruleId && version && isServed(stays, day)) {
-      rules.set(ruleId, version.name);
-    }
-  }
-  return {
-    userId: person.id,
-    name: person.name,
-    avatarUrl: person.avatarUrl,
-    left: stays.every(stay => stay.leftAt !== null),
-    rules: [...rules].map(([id, name]) => ({id, name})),
-    totals: totalsOf(days),
-  };
-}
+import {firstFilled, rosterOf, rosterPage, type Team} from './roster';
+import {summariesOf} from './summaries';
 
 export async function readTable(
-  reader: Reader,
+  context: Context,
   team: Team,
   range: DateRange,
   cursor: string | undefined,
 ): Promise<Page<TeamRow>> {
-  const policy = await policyOf(reader, team.companyId);
+  const policy = await policyOf(context.db, team.companyId);
   return firstFilled(cursor, async from => {
-    const {items: people, nextCursor} = await rosterPage(reader, team, range, from);
+    const {items: people, nextCursor} = await rosterPage(context.db, team, range, from);
     const items: TeamRow[] = [];
-    for await (const judged of judgeAll({reader, policy, people, range, load: loadFacts})) {
-      items.push(toTeamRow(judged));
+    for await (const batch of summariesOf(context, policy, people, range)) {
+      for (const {person, summary} of batch) {
+        const {left, rules, totals} = summary;
+        const {id: userId, name, avatarUrl} = person;
+        items.push({userId, name, avatarUrl, left, rules, totals});
+      }
     }
     return {items, nextCursor};
   });
 }
 
 export async function readTrend(
-  reader: Reader,
+  context: Context,
   team: Team,
   range: DateRange,
 ): Promise<TrendPoint[]> {
-  const policy = await policyOf(reader, team.companyId);
-  const people = await rosterOf(reader, team, range);
+  const policy = await policyOf(context.db, team.companyId);
+  const people = await rosterOf(context.db, team, range);
   const points = datesIn(range).map(date => ({
     date,
     attended: 0,
@@ -56,8 +41,10 @@ export async function readTrend(
     late: 0,
     workedMin: 0,
   }));
-  for await (const {days} of judgeAll({reader, policy, people, range, load: loadFacts})) {
-    days.forEach((day, index) => addToTrend(points[index] as TrendPoint, day));
+  for await (const batch of summariesOf(context, policy, people, range)) {
+    for (const {summary} of batch) {
+      summary.trend.forEach((share, index) => addToTrend(points[index] as TrendPoint, share));
+    }
   }
   return points;
 }

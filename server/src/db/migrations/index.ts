@@ -11,6 +11,7 @@ import {up as talk} from './0009-talk';
 import {up as notes} from './0010-notes';
 import {up as learning} from './0011-learning';
 import {up as customerTools} from './0012-customer-tools';
+import {up as monthSummaries} from './0013-month-summaries';
 import {up as reviewsAndRetiredRules} from './0016-reviews-and-retired-rules';
 import {up as safeDefaults} from './0017-safe-defaults';
 
@@ -28,6 +29,7 @@ export const migrations: Record<string, (tx: Transaction) => Promise<void>> = {
   '0010-notes': notes,
   '0011-learning': learning,
   '0012-customer-tools': customerTools,
+  '0013-month-summaries': monthSummaries,
   '0016-reviews-and-retired-rules': reviewsAndRetiredRules,
   '0017-safe-defaults': safeDefaults,
 };
