@@ -3,6 +3,7 @@ import type {ExportKind} from '@workplace/core/exports';
 import type {Reminder} from '@workplace/core/home';
 import type {DateRange} from '@workplace/core/time';
 import type {Actor} from './accounts/actor';
+import type {SigningKey} from './accounts/tokens';
 import type {Database, Transaction} from './db/database';
 import type {Sheets} from './exports/sheet';
 import type {Serve} from './http/serve';
@@ -16,7 +17,7 @@ export interface Context {
   db: Database;
   files: FileStore;
   log: FastifyBaseLogger;
-  signingKey: Uint8Array;
+  signingKey: SigningKey;
   areas: readonly Area[];
 }
 

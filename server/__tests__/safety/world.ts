@@ -179,8 +179,8 @@ export async function seedWorld() {
   return {...people, visitor: new Visitor(server, 'Vi'), server, ids, sent, files, inviteCode};
 }
 
-/** Tries are counted although they fail, and mail leaves the queue in its own time. */
-const VOLATILE = ['allowances', 'mails'];
+/** Tries are counted although they fail. Mail leaves, and a month is stored, after the reply. */
+const VOLATILE = ['allowances', 'mails', 'monthSummaries'];
 
 /** Returns a check, to call after each request, that one which was refused changed no row. */
 export async function watchRows({context: {db}}) {

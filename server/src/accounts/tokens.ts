@@ -1,4 +1,4 @@
-import {createHmac, randomBytes} from 'node:crypto';
+import {createHmac, randomBytes, subtle, type webcrypto} from 'node:crypto';
 import {errors, jwtVerify, SignJWT} from 'jose';
 import {LRUCache} from 'lru-cache';
 import {Refusal, refuse} from '@workplace/core';
@@ -6,6 +6,12 @@ import {MINUTE, SECOND} from '@workplace/core/time';
 import type {Database} from '../db/database';
 
 const ACCESS_LIFE_MS = 15 * MINUTE;
+
+/** One secret, as each of the two libraries that use it takes it without importing it again. */
+export interface SigningKey {
+  bytes: Buffer;
+  imported: webcrypto.CryptoKey;
+}
 
 export interface Grant {
   sessionId: string;
@@ -23,9 +29,9 @@ export class LapsedSession extends Refusal {
 export const randomToken = (): string => randomBytes(32).toString('base64url');
 
 /** The stand-in has a key of its own, so nothing that it issued means anything to the real server. */
-export function loadSigningKey(db: Database, standIn: boolean): Promise<Uint8Array> {
+export async function loadSigningKey(db: Database, standIn: boolean): Promise<SigningKey> {
   const name = standIn ? 'standInKey' : 'signingKey';
-  return db.write(async ({sql}) => {
+  const bytes = await db.write(async ({sql}) => {
     await sql
       .insertInto('secrets')
       .values({name, value: randomToken()})
@@ -38,27 +44,29 @@ export function loadSigningKey(db: Database, standIn: boolean): Promise<Uint8Arr
       .executeTakeFirstOrThrow();
     return Buffer.from(value, 'base64url');
   });
+  const hmac = {name: 'HMAC', hash: 'SHA-256'};
+  return {bytes, imported: await subtle.importKey('raw', bytes, hmac, false, ['sign', 'verify'])};
 }
 
-export function digest(key: Uint8Array, purpose: string, value: string): string {
-  return createHmac('sha256', key).update(`${purpose}:${value}`).digest('base64url');
+export function digest(key: SigningKey, purpose: string, value: string): string {
+  return createHmac('sha256', key.bytes).update(`${purpose}:${value}`).digest('base64url');
 }
 
-export function signAccessToken(key: Uint8Array, sessionId: string): Promise<string> {
+export function signAccessToken(key: SigningKey, sessionId: string): Promise<string> {
   return new SignJWT()
     .setProtectedHeader({alg: 'HS256'})
     .setSubject(sessionId)
     .setExpirationTime(Math.floor((Date.now() + ACCESS_LIFE_MS) / SECOND))
-    .sign(key);
+    .sign(key.imported);
 }
 
 /** Checking a signature costs more than the rest of a punch, so each token is checked once. */
-const checked = new LRUCache<string, Grant & {key: Uint8Array}>({max: 20_000});
+const checked = new LRUCache<string, Grant & {key: SigningKey}>({max: 20_000});
 
-export async function readAccessToken(key: Uint8Array, token: string): Promise<Grant> {
+export async function readAccessToken(key: SigningKey, token: string): Promise<Grant> {
   let grant = checked.get(token);
   if (grant?.key !== key) {
-    const {payload} = await jwtVerify(token, key, {algorithms: ['HS256']}).catch(
+    const {payload} = await jwtVerify(token, key.imported, {algorithms: ['HS256']}).catch(
       (error: unknown) => {
         throw error instanceof errors.JWTExpired
           ? new LapsedSession(String(error.payload.sub))

@@ -13,7 +13,7 @@ import {
 import type {Actor} from '../accounts/actor';
 import type {Reader, Transaction} from '../db/database';
 import {createOnce} from '../db/records';
-import {publish} from '../events/publish';
+import {hint} from '../events/publish';
 import {holdMedia} from '../media/hold';
 import {closureDisturbed} from './closed';
 import {holdPolicy, type Policy} from './policy';
@@ -84,7 +84,7 @@ async function storeOwnPunch(
   if (row.photoUrl) {
     await holdMedia(tx, userId, {kind: 'punch', id}, {image: [row.photoUrl]});
   }
-  await publish(tx, [userId], {type: 'attendance.changed'});
+  await hint(tx, userId, {type: 'attendance.changed'});
   return punchAmong(policy, facts, row);
 }
 

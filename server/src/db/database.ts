@@ -1,4 +1,4 @@
-import type {Kysely} from 'kysely';
+import type {Kysely, QueryResult} from 'kysely';
 import type {Tables} from './schema';
 
 export type Sql = Kysely<Tables>;
@@ -7,6 +7,8 @@ export type Sql = Kysely<Tables>;
 export interface Reader {
   readonly dialect: 'sqlite' | 'postgres';
   readonly sql: Sql;
+  /** For `prepared`: SQLite answers a small query sooner than Kysely can pass it on. */
+  execute?<Row>(text: string, parameters: readonly unknown[]): QueryResult<Row>;
 }
 
 export type Channel = 'events' | 'mail';
@@ -20,8 +22,12 @@ export interface Transaction extends Reader {
    * Shared holders wait only for an exclusive one.
    */
   lock(key: string, mode?: 'shared'): Promise<void>;
-  /** Tells the listeners of every server process, if and when the transaction commits. */
-  signal(channel: Channel, payload: string): Promise<void>;
+  /**
+   * Tells the listeners of every server process, if and when the transaction commits.
+   * PostgreSQL commits such transactions one at a time. A `hint` spares it that by following the
+   * commit, and so is lost if the server dies in between.
+   */
+  signal(channel: Channel, payload: string, kind?: 'hint'): Promise<void>;
 }
 
 export interface Database extends Reader {

@@ -1,58 +1,41 @@
 import type {FastifyBaseLogger} from 'fastify';
-import {Kysely, PostgresDialect, sql} from 'kysely';
-import type {Client} from 'pg';
+import {Kysely, PostgresDialect, sql, type PostgresPool, type PostgresPoolClient} from 'kysely';
+import type {Pool} from 'pg';
 import {MINUTE, SECOND} from '@workplace/core/time';
-import type {Channel, Database, Listener, Sql} from './database';
+import type {Channel, Database, Listener, Reader, Sql} from './database';
+import {subscribe} from './postgresListener';
+import {prepared, statementNames} from './prepared';
 
 export type Log = Pick<FastifyBaseLogger, 'warn'>;
 
 const PATIENCE_MS = 10 * SECOND;
-const CHECK_EVERY_MS = 2 * SECOND;
 
-/** Keeps one connection listening, and resolves to what ends it. */
-async function subscribe(
-  newClient: () => Client,
-  tell: Listener,
-  lost: (error: Error) => void,
-): Promise<() => Promise<void>> {
-  let client: Client | undefined;
-  let checking: Promise<void> | undefined;
+const lockQuery = (take: string): ((tx: Reader, args: {key: string}) => Promise<unknown>) =>
+  prepared((db, {key}: {key: string}) =>
+    db.selectNoFrom(sql`${sql.raw(take)}(hashtextextended(${key}, 0))`.as('held')),
+  );
+const lockAlone = lockQuery('pg_advisory_xact_lock');
+const lockShared = lockQuery('pg_advisory_xact_lock_shared');
 
-  async function listen(): Promise<void> {
-    client = newClient().on('error', lost);
-    client.on('notification', ({channel, payload = ''}) => tell(channel as Channel, payload));
-    await client.connect();
-    await client.query('LISTEN events; LISTEN mail');
-  }
-
-  function drop(): void {
-    // Not awaited: a peer that has vanished never says goodbye.
-    client?.end().catch(lost);
-    client = undefined;
-  }
-
-  // A connection that only listens would never notice that the network has dropped it.
-  async function check(): Promise<void> {
-    try {
-      await (client?.query('select 1') ?? listen().then(() => tell('missed', '')));
-    } catch (error) {
-      lost(error as Error);
-      drop();
-    }
-    checking = undefined;
-  }
-
-  await listen().catch((error: unknown) => {
-    drop();
-    throw error;
-  });
-  const timer = setInterval(() => (checking ??= check()), CHECK_EVERY_MS);
-  return async () => {
-    clearInterval(timer);
-    await checking;
-    await client?.end();
-  };
+interface Signal {
+  channel: Channel;
+  payload: string;
 }
+
+const notify = prepared((db, {channel, payload}: Signal) =>
+  db.selectNoFrom(sql`pg_notify(${channel}, ${payload})`.as('sent')),
+);
+
+/** The pool as Kysely takes it, with the statements of `prepared` sent under their names. */
+const naming = (pool: Pool): PostgresPool => ({
+  end: () => pool.end(),
+  connect: async () => {
+    const client = await pool.connect();
+    const query = (text: string, values: unknown[]): Promise<unknown> =>
+      client.query({text, values, name: statementNames.get(text)});
+    return {query: query as PostgresPoolClient['query'], release: client.release};
+  },
+});
 
 export async function openPostgres(url: string, log: Log): Promise<Database> {
   const {default: pg} = await import('pg');
@@ -76,26 +59,33 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
   );
   const pool = new pg.Pool(config).on('error', () => {});
   pool.on('connect', client => client.on('error', lost));
-  const db: Sql = new Kysely({dialect: new PostgresDialect({pool})});
+  const db: Sql = new Kysely({dialect: new PostgresDialect({pool: naming(pool)})});
+  const dialect = 'postgres';
 
   return {
-    dialect: 'postgres',
+    dialect,
     sql: db,
-    aside: {dialect: 'postgres', sql: db},
-    write: work =>
-      db.transaction().execute(trx =>
-        work({
-          dialect: 'postgres',
+    aside: {dialect, sql: db},
+    write: async work => {
+      const hints: Signal[] = [];
+      const result = await db.transaction().execute(trx => {
+        const tx: Reader = {dialect, sql: trx};
+        return work({
+          dialect,
           sql: trx,
           lock: async (key, mode) => {
-            const take = sql.raw(mode ? 'pg_advisory_xact_lock_shared' : 'pg_advisory_xact_lock');
-            await sql`select ${take}(hashtextextended(${key}, 0))`.execute(trx);
+            await (mode ? lockShared : lockAlone)(tx, {key});
           },
-          signal: async (channel, payload) => {
-            await sql`select pg_notify(${channel}, ${payload})`.execute(trx);
+          signal: async (channel, payload, kind) => {
+            await (kind ? hints.push({channel, payload}) : notify(tx, {channel, payload}));
           },
-        }),
-      ),
+        });
+      });
+      for (const hint of hints) {
+        await notify({dialect, sql: db}, hint).catch(lost);
+      }
+      return result;
+    },
     listen: listener => {
       listeners.push(listener);
     },

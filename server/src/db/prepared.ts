@@ -6,6 +6,26 @@ const MARK = '\0';
 /** Stands in for the arguments while a query is built: reading `args.id` gives a marked "id". */
 const placeholders = new Proxy({}, {get: (_, name) => MARK + String(name)});
 
+/** By their text. PostgreSQL plans a statement that has a name once for each connection. */
+export const statementNames = new Map<string, string>();
+
+interface Plan<Args, Row> {
+  query: CompiledQuery<Row>;
+  getters: ((args: Args) => unknown)[];
+}
+
+function planOf<Args, Row>(built: Compilable<Row>): Plan<Args, Row> {
+  const query = built.compile();
+  if (!statementNames.has(query.sql)) {
+    statementNames.set(query.sql, `prepared${statementNames.size}`);
+  }
+  const getters = query.parameters.map(value => {
+    const name = typeof value === 'string' && value[0] === MARK && (value.slice(1) as keyof Args);
+    return name ? (args: Args) => args[name] : () => value;
+  });
+  return {query, getters};
+}
+
 /**
  * A query for a hot path, built and compiled once rather than per call.
  * `build` may only pass its arguments on as values; it cannot compute with them or branch on them.
@@ -13,19 +33,12 @@ const placeholders = new Proxy({}, {get: (_, name) => MARK + String(name)});
 export function prepared<Args extends object, Row>(
   build: (sql: Sql, args: Args, dialect: Reader['dialect']) => Compilable<Row>,
 ): (reader: Reader, args: Args) => Promise<Row[]> {
-  const compiled: Partial<Record<Reader['dialect'], CompiledQuery<Row>>> = {};
-  return async ({dialect, sql}, args) => {
-    const query = (compiled[dialect] ??= build(sql, placeholders as Args, dialect).compile());
-    const parameters = query.parameters.map(value =>
-      typeof value === 'string' && value[0] === MARK ? args[value.slice(1) as keyof Args] : value,
-    );
-    return (
-      await sql.executeQuery<Row>({
-        sql: query.sql,
-        query: query.query,
-        queryId: query.queryId,
-        parameters,
-      })
-    ).rows;
+  const plans: Partial<Record<Reader['dialect'], Plan<Args, Row>>> = {};
+  return async ({dialect, sql, execute}, args) => {
+    const {query, getters} = (plans[dialect] ??= planOf(build(sql, placeholders as Args, dialect)));
+    const parameters = getters.map(get => get(args));
+    return execute
+      ? execute<Row>(query.sql, parameters).rows
+      : (await sql.executeQuery<Row>({...query, parameters})).rows;
   };
 }

@@ -1,18 +1,19 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
   Kysely,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
-  type CompiledQuery,
   type DatabaseConnection,
   type QueryResult,
 } from 'kysely';
 import {LRUCache} from 'lru-cache';
 import {readerThreadOn} from './aside';
-import type {Channel, Database, Listener, Sql, Transaction} from './database';
+import type {Channel, Database, Listener, Reader, Sql, Transaction} from './database';
 
 const MAX_WRITES_PER_COMMIT = 128;
+const MAX_GATHERING_MS = 20;
 
 const done = async (): Promise<void> => {};
 
@@ -20,25 +21,23 @@ const unsupported = (): never => {
   throw new Error('Use Database.write for transactions, and page long reads');
 };
 
-type Runner = Pick<DatabaseConnection, 'executeQuery'>;
-
-/** As Kysely's own SQLite dialect runs queries, but with statements prepared once. */
-function runnerOn(file: Sqlite.Database): Runner {
+/** One connection, with statements prepared once, which Kysely's own SQLite dialect does not do. */
+function readerOver(file: Sqlite.Database): Required<Reader> {
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
     memoMethod: text => file.prepare(text),
   });
-  return {
-    async executeQuery<Row>({sql, parameters}: CompiledQuery): Promise<QueryResult<Row>> {
-      const statement = statements.memo(sql);
-      return statement.reader
-        ? {rows: statement.all(parameters) as Row[]}
-        : {rows: [], numAffectedRows: BigInt(statement.run(parameters).changes)};
-    },
-  };
+  function execute<Row>(text: string, parameters: readonly unknown[]): QueryResult<Row> {
+    const statement = statements.memo(text);
+    return statement.reader
+      ? {rows: statement.all(parameters) as Row[]}
+      : {rows: [], numAffectedRows: BigInt(statement.run(parameters).changes)};
+  }
+  const sql = kyselyOver({executeQuery: async query => execute(query.sql, query.parameters)});
+  return {dialect: 'sqlite', sql, execute};
 }
 
-function kyselyOver({executeQuery}: Runner): Sql {
+function kyselyOver({executeQuery}: Pick<DatabaseConnection, 'executeQuery'>): Sql {
   const connection: DatabaseConnection = {executeQuery, streamQuery: unsupported};
   return new Kysely({
     dialect: {
@@ -76,7 +75,7 @@ export function openSqlite(path: string): Database {
   // 16 MB. A rush rewrites the same index pages, which a longer log then copies back only once.
   writer.pragma('wal_autocheckpoint = 4000');
   const reader = new Sqlite(path, {readonly: true});
-  const writerSql = kyselyOver(runnerOn(writer));
+  const {dialect, sql, execute} = readerOver(writer);
   const thread = readerThreadOn(path);
   const savepoint = writer.prepare('SAVEPOINT work');
   const release = writer.prepare('RELEASE work');
@@ -100,12 +99,21 @@ export function openSqlite(path: string): Database {
     }
   }
 
-  async function commit(group: Write[]): Promise<void> {
+  /** Does writes for as long as each turn of the event loop brings more, then commits them. */
+  async function commitGroup(): Promise<void> {
+    const group = waiting.splice(0, MAX_WRITES_PER_COMMIT);
     const outcomes: (() => void)[] = [];
+    const deadline = performance.now() + MAX_GATHERING_MS;
     try {
       writer.exec('BEGIN IMMEDIATE');
-      for (const write of group) {
-        outcomes.push(await attempt(write));
+      while (outcomes.length < group.length) {
+        for (const write of group.slice(outcomes.length)) {
+          outcomes.push(await attempt(write));
+        }
+        await nextTurn();
+        if (performance.now() < deadline) {
+          group.push(...waiting.splice(0, MAX_WRITES_PER_COMMIT - group.length));
+        }
       }
       writer.exec('COMMIT');
     } catch (error) {
@@ -120,22 +128,23 @@ export function openSqlite(path: string): Database {
 
   async function drain(): Promise<void> {
     while (waiting.length > 0) {
-      await new Promise(setImmediate);
-      await commit(waiting.splice(0, MAX_WRITES_PER_COMMIT));
+      // Answers to the last group go out first, and the caller's own turn ends.
+      await nextTurn();
+      await commitGroup();
     }
     draining = undefined;
   }
 
   return {
-    dialect: 'sqlite',
-    sql: kyselyOver(runnerOn(reader)),
-    aside: {dialect: 'sqlite', sql: kyselyOver(thread)},
+    ...readerOver(reader),
+    aside: {dialect, sql: kyselyOver(thread)},
     write: work =>
       new Promise((resolve, fail) => {
         const signals: [Channel, string][] = [];
         const tx: Transaction = {
-          dialect: 'sqlite',
-          sql: writerSql,
+          dialect,
+          sql,
+          execute,
           lock: done,
           signal: async (channel, payload) => {
             signals.push([channel, payload]);

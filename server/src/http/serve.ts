@@ -1,6 +1,6 @@
 import multipart from '@fastify/multipart';
 import type {FastifyInstance, FastifyReply} from 'fastify';
-import type {z} from 'zod';
+import {z} from 'zod';
 import {
   errorSchema,
   refuse,
@@ -51,8 +51,19 @@ function requireModest(body: unknown): void {
   }
 }
 
+const parsers = new WeakMap<z.ZodType, z.ZodType>();
+
+/** The same schema, several times quicker. Compiled on first use, to keep the start short. */
+function compiled(schema: z.ZodType): z.ZodType {
+  let parser = parsers.get(schema);
+  if (!parser) {
+    parsers.set(schema, (parser = z.compile(schema)));
+  }
+  return parser;
+}
+
 function parse(schema: z.ZodType | undefined, value: unknown, language: Language): unknown {
-  const result = schema?.safeParse(value ?? {}, wordedIn(language));
+  const result = schema && compiled(schema).safeParse(value ?? {}, wordedIn(language));
   if (result?.error) {
     throw new InvalidInput(result.error);
   }
@@ -71,7 +82,7 @@ export async function makeServe(
   app.setSerializerCompiler<z.ZodType>(
     ({schema}) =>
       data =>
-        JSON.stringify(schema.parse(data)),
+        JSON.stringify(compiled(schema).parse(data)),
   );
   const admit = makeAdmit(app, authenticate);
   const withUpload = makeWithUpload(dataDir);
