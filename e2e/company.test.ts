@@ -41,7 +41,11 @@ test('someone skips, joins later, is given a superior, and loses the company at 
   await desk.menu('Members');
   const code = await desk.page.getByTestId('invite-code').innerText();
 
-  const phone = await server.open(await server.person('Cy Novak'));
+  const phone = await server.open();
+  await phone.signIn('cy@example.com', {skip: false});
+  await phone.fill('Your name', 'Cy Novak');
+  await phone.tap('Skip');
+  await phone.see('To read');
   await phone.menu('Join or create a company');
   await phone.fill('Invite code', 'AAAA-AAAA');
   await phone.tap('Join');

@@ -59,11 +59,11 @@ test("a new company's admin is led through a rule and an invitation, and then le
   await phone.tap(/Set an attendance rule/);
   await expect.poll(() => phone.page.url()).toMatch(/\/rules$/);
   await maya.call(rulesApi.create, {body: OFFICE_RULE});
-  await phone.menu('Home');
+  await phone.tap('Back');
   await phone.seeNo('Working hours, workdays');
   await phone.tap(/Invite your colleagues/);
   await phone.page.getByTestId('invite-code').waitFor();
-  await phone.menu('Home');
+  await phone.tap('Back');
   await phone.see('Set up your company');
   await server.person('Ann Weber', company);
   await phone.seeNo('Set up your company');

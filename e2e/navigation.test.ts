@@ -88,3 +88,22 @@ test('someone removed while offline is told so, and their earlier punch still ar
   const query = {date: '2026-06-01', userId: ann.id};
   await expect.poll(() => admin.list(attendanceApi.trail, {query})).toMatchObject([{kind: 'in'}]);
 });
+
+test('a form keeps what was typed and picked when the system turns dark', async () => {
+  const server = await stage();
+  const phone = await server.open((await server.team()).admin, {locale: 'en-US'});
+  await phone.visit('tasks/new');
+  await phone.fill('Title', 'Count the stock');
+  await phone.field('Due time').click();
+  await phone.page.keyboard.type('7pm45');
+  await phone.tap('Due time: pick a time');
+  await phone.see('07:45');
+  await phone.tap('19');
+  const ink = () => phone.field('Title').evaluate(box => globalThis.getComputedStyle(box).color);
+  await phone.page.emulateMedia({colorScheme: 'dark'});
+  await phone.tap('Done');
+  await expect.poll(ink).toBe('rgb(240, 240, 240)');
+  expect(await phone.field('Title').inputValue()).toBe('Count the stock');
+  expect(await phone.field('Due time').inputValue()).toBe('19:45');
+  expect(await phone.flaws()).toEqual([]);
+});

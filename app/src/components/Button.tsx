@@ -52,7 +52,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={color} />
       )}
-      <Text bold centered size={kind === 'main' ? 'medium' : 'body'} style={{color}}>
+      <Text bold centered size={kind === 'main' && !grow ? 'medium' : 'body'} style={{color}}>
         {label}
       </Text>
     </Tap>
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   },
   main: {minHeight: space(12)},
   outlined: {borderWidth: 1, borderColor: colors.outline},
-  grow: {flex: 1, paddingHorizontal: space(1.5)},
+  grow: {flex: 1, alignSelf: 'stretch', paddingHorizontal: space(1.5)},
 });

@@ -35,6 +35,6 @@ export function Opener({label, shown, icon = 'chevron-down', faulty, onPress}: P
 }
 
 const styles = StyleSheet.create({
-  opener: {flexDirection: 'row', alignItems: 'center', gap: space(2)},
+  opener: {flexDirection: 'row', alignItems: 'center', gap: space(2), paddingVertical: space(1.5)},
   words: {flex: 1},
 });

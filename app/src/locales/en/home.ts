@@ -2,7 +2,7 @@ export const home = {
   title: 'Home',
   nothingDue: 'Nothing due today',
   nothingHint: 'Whatever needs you will appear here.',
-  nextDue: 'Next reminder: {{when}}',
+  nextDue: 'Next: {{when}} · {{title}}',
   seeAll: 'See all {{count}}',
   reading: 'To read',
   shortcuts: 'Shortcuts',

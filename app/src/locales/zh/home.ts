@@ -2,7 +2,7 @@ export const home = {
   title: '首页',
   nothingDue: '今天没有待办事项',
   nothingHint: '需要你处理的事项会显示在这里。',
-  nextDue: '下一个提醒：{{when}}',
+  nextDue: '下一项：{{when}} · {{title}}',
   seeAll: '查看全部 {{count}} 项',
   reading: '推荐阅读',
   shortcuts: '快捷入口',

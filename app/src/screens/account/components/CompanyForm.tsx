@@ -6,15 +6,11 @@ import {ChoiceField} from 'components/fields/ChoiceField';
 import {TextField} from 'components/fields/TextField';
 import {TimeZoneField} from 'components/fields/TimeZoneField';
 import {useForm} from 'components/fields/useForm';
-import {updateProfile} from 'services/accounts';
 import {deviceTimeZone} from 'services/device/locale';
 import {createCompany, joinCompany} from 'services/members';
-import {useMe} from 'store';
+import type {OwnName} from '../useOwnName';
 
-interface StepProps {
-  /** Saves the user's own name, which colleagues are about to see. */
-  introduce(): Promise<void>;
-}
+type StepProps = Pick<OwnName, 'introduce'>;
 
 function Create({introduce}: StepProps): ReactNode {
   const {t} = useTranslation();
@@ -58,12 +54,9 @@ function Join({introduce}: StepProps): ReactNode {
 
 const WAYS = ['join', 'create'] as const;
 
-export function CompanyForm(): ReactNode {
+export function CompanyForm({name, setName, introduce}: OwnName): ReactNode {
   const {t} = useTranslation();
-  const me = useMe();
-  const [name, setName] = useState(me.name);
   const [way, setWay] = useState<(typeof WAYS)[number]>('join');
-  const introduce = (): Promise<void> => updateProfile({name: name.trim() || me.name});
   return (
     <>
       <TextField

@@ -22,7 +22,7 @@ export function NothingDue({next}: {next: Reminder | undefined}): ReactNode {
           </Text>
           <Text ink="muted" numberOfLines={2}>
             {next
-              ? t('home.nextDue', {when: formatMoment(next.fireAt, zone)})
+              ? t('home.nextDue', {when: formatMoment(next.fireAt, zone), title: next.title})
               : t('home.nothingHint')}
           </Text>
         </Stack>

@@ -4,7 +4,7 @@ import {Card} from 'components/Card';
 import {Chip} from 'components/Chip';
 import {Icon} from 'components/Icon';
 import {Row} from 'components/Row';
-import {useMenu} from 'layouts/area';
+import {useScreens} from 'lib/navigation';
 import {useSetupSteps} from 'services/home';
 import {colors} from 'theme';
 
@@ -16,7 +16,7 @@ const STEPS = [
 /** Leads a new company's admin through what the rest depends on. It goes once both are done. */
 export function SetupCard(): ReactNode {
   const {t} = useTranslation();
-  const {openStack} = useMenu();
+  const screens = useScreens();
   const done = useSetupSteps();
   if (!done || (done.rule && done.invite)) {
     return null;
@@ -43,7 +43,7 @@ export function SetupCard(): ReactNode {
               <Icon name="chevron-right" />
             )
           }
-          onPress={() => openStack(root)}
+          onPress={() => screens.navigate(root)}
         />
       ))}
     </Card>
