@@ -179,8 +179,8 @@ export async function seedWorld() {
   return {...people, visitor: new Visitor(server, 'Vi'), server, ids, sent, files, inviteCode};
 }
 
-/** Tries are counted although they fail. Mail leaves, and a month is stored, after the reply. */
-const VOLATILE = ['allowances', 'mails', 'monthSummaries'];
+/** Tries are counted although they fail. */
+const VOLATILE = ['allowances'];
 
 /** Returns a check, to call after each request, that one which was refused changed no row. */
 export async function watchRows({context: {db}}) {
@@ -191,14 +191,22 @@ export async function watchRows({context: {db}}) {
     (await db.sql.selectFrom(table).selectAll().execute()).map(
       row => `${table} ${JSON.stringify(row)}`,
     );
-  const read = async () => (await Promise.all(tables.map(rowsOf))).flat().sort();
   const writes = vi.spyOn(db, 'write');
+  const read = async () => {
+    // Mail leaves, and a judged month is stored, after the reply.
+    await vi.waitUntil(async () => (await rowsOf('mails')).length === 0, {
+      interval: 5,
+      timeout: 20_000,
+    });
+    await Promise.allSettled(writes.mock.results.map(result => result.value));
+    writes.mockClear();
+    return (await Promise.all(tables.map(rowsOf))).flat().sort();
+  };
   let rows = await read();
   return async (status, label) => {
     if (writes.mock.calls.length === 0) {
       return;
     }
-    writes.mockClear();
     const before = rows;
     rows = await read();
     if (status !== 200) {
