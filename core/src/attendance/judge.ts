@@ -97,7 +97,7 @@ export interface Settling {
 
 /** What can still change these days, while rules, absences and adjustments stay as they are. */
 export function settlingOf(days: readonly Day[]): Settling {
-  const lastChances = days.map(({workDate}) => lastChanceToClose(workDate, workDate.end));
+  const lastChances = days.map(({workDate}) => lastChanceToClose(workDate));
   return {
     punchesUntil: Math.max(...lastChances) + 1,
     expiresAt: days.find(day => !day.over)?.workDate.end ?? null,

@@ -22,8 +22,8 @@ const byTime = (a: PunchFact, b: PunchFact): number =>
   PUNCH_KINDS.indexOf(a.kind) - PUNCH_KINDS.indexOf(b.kind) ||
   (a.id < b.id ? -1 : 1);
 
-/** The last instant at which an out can close a stretch begun at `since`. */
-export function lastChanceToClose({shift, end}: WorkDate, since: number): number {
+/** The last instant at which an out can close a stretch begun at `since`, or any of the date's. */
+export function lastChanceToClose({shift, end}: WorkDate, since = end): number {
   // The shift outlasts the line only when an everyday date follows a night shift.
   return Math.max(
     end,

@@ -38,9 +38,3 @@ export async function timetablesIn(
   const people = await assignedPeople(reader, companyId, reachOf(range).start);
   return [...new Set([[], ...people.map(assignmentsOf)].map(own => rulebook.timetable(own)))];
 }
-
-/** When the last work date of a range ends for the last of the company's people. */
-export async function endOfRange(reader: Reader, policy: Policy, {to}: DateRange): Promise<number> {
-  const timetables = await timetablesIn(reader, policy, {from: to, to});
-  return Math.max(...timetables.map(timetable => timetable.on(to).end));
-}

@@ -1,9 +1,8 @@
 import {refuse} from '@workplace/core';
 import type {CalendarEntry, RuleInput} from '@workplace/core/attendance';
 import type {MemberActor} from '../../accounts/actor';
-import {memberIdsOf} from '../../companies/queries';
 import type {Transaction} from '../../db/database';
-import {publish} from '../../events/publish';
+import {tellMembers} from '../announce';
 import {requireOpenOn} from '../closed';
 import {revisePolicy} from '../policy';
 import {planChange, ruleIn, type Target} from './plan';
@@ -20,7 +19,7 @@ export function saveVersion(
   const {ruleId, versionId, isNew} = target;
   const {id, memberIds, ...fields} = input;
   return revisePolicy(tx, companyId, async (policy, revision) => {
-    const {isDefault, everyone, moves} = await planChange(tx, policy, target, input, revision);
+    const {isDefault, moves} = await planChange(tx, policy, target, input, revision);
     if (isNew) {
       // A rule outlives the version whose id it took, if that one is withdrawn.
       await tx.sql
@@ -47,7 +46,7 @@ export function saveVersion(
     while (rows.length > 0) {
       await tx.sql.insertInto('ruleAssignments').values(rows.splice(0, ROWS_PER_INSERT)).execute();
     }
-    await publish(tx, everyone, {type: 'attendance.changed'});
+    await tellMembers(tx, companyId);
   });
 }
 
@@ -74,6 +73,6 @@ export function editCalendar(
         .values([...rows.values()])
         .execute();
     }
-    await publish(tx, await memberIdsOf(tx, companyId), {type: 'attendance.changed'});
+    await tellMembers(tx, companyId);
   });
 }

@@ -11,10 +11,11 @@ import {
   type Timetable,
 } from '@workplace/core/attendance';
 import {addDays, dateAt, datesIn} from '@workplace/core/time';
-import {adminIdsOf, memberIdsOf} from '../../companies/queries';
+import {adminIdsOf} from '../../companies/queries';
 import type {Transaction} from '../../db/database';
 import {found} from '../../db/records';
 import {publish} from '../../events/publish';
+import {tellMembers} from '../announce';
 import {requireOpenFrom} from '../closed';
 import {revisePolicy, type Policy} from '../policy';
 import {assignedPeople} from './assigned';
@@ -86,7 +87,7 @@ async function dropVersions(
     .where('ruleId', '=', rule.id)
     .where('revision', 'in', revisions)
     .execute();
-  await publish(tx, await memberIdsOf(tx, companyId), {type: 'attendance.changed'});
+  await tellMembers(tx, companyId);
 }
 
 /** Calls off a scheduled change. The versions that it replaced go with it, or one would take its place. */

@@ -1,28 +1,39 @@
 import {randomUUID} from 'node:crypto';
-import {reachOf, statisticsRefusals, type MonthStatus} from '@workplace/core/attendance';
+import {
+  lastChanceToClose,
+  reachOf,
+  statisticsRefusals,
+  type MonthStatus,
+  type WorkDate,
+} from '@workplace/core/attendance';
 import {addDays, instantAt, monthRange, toIso, type DateRange} from '@workplace/core/time';
 import type {MemberActor} from '../../accounts/actor';
 import {peopleNamed} from '../../accounts/users';
 import {pendingAttendanceRequests, type PendingRequest} from '../../approvals/pending';
 import type {Context} from '../../area';
-import {memberIdsOf} from '../../companies/queries';
 import type {Reader, Transaction} from '../../db/database';
-import {publish} from '../../events/publish';
+import {tellMembers} from '../announce';
 import {loadFacts} from '../facts';
 import {policyOf, revisePolicy, type Policy} from '../policy';
-import {endOfRange} from '../rules/assigned';
+import {timetablesIn} from '../rules/assigned';
 import {judgeAll} from './batches';
 import {rosterOf, wholeCompany} from './roster';
 import {summariesOf} from './summaries';
 
+/** The month's last work date under each timetable. Whoever joins next follows the default one. */
+async function lastDatesOf(reader: Reader, policy: Policy, {to}: DateRange): Promise<WorkDate[]> {
+  const timetables = await timetablesIn(reader, policy, {from: to, to});
+  return timetables.map(timetable => timetable.on(to));
+}
+
 async function isOver(reader: Reader, policy: Policy, {to}: DateRange): Promise<boolean> {
   const range = {from: to, to};
-  if (Date.now() >= reachOf(range).end) {
-    return true;
-  }
-  // Whoever joins next follows the default rule, and must not land in a closed month.
-  if (Date.now() < policy.rulebook.timetable([]).on(to).end) {
+  const lastDates = await lastDatesOf(reader, policy, range);
+  if (lastDates.some(workDate => Date.now() < workDate.end)) {
     return false;
+  }
+  if (lastDates.every(workDate => Date.now() > lastChanceToClose(workDate))) {
+    return true;
   }
   const people = await rosterOf(reader, wholeCompany(policy.companyId), range);
   for await (const {days} of judgeAll({reader, policy, people, range, load: loadFacts})) {
@@ -91,7 +102,7 @@ export async function readMonth(
     month,
     closed,
     over: closed || (await isOver(reader, policy, range)),
-    endsAt: toIso(await endOfRange(reader, policy, range)),
+    endsAt: toIso(Math.max(...(await lastDatesOf(reader, policy, range)).map(one => one.end))),
     pending: pending.map(({id, type, applicantId, approverId}) => ({
       id,
       type,
@@ -108,10 +119,6 @@ export async function readMonth(
           : null,
     })),
   };
-}
-
-async function tellMembers(tx: Transaction, companyId: string): Promise<void> {
-  await publish(tx, await memberIdsOf(tx, companyId), {type: 'attendance.changed'});
 }
 
 export function closeMonth(

@@ -38,7 +38,7 @@ function spanOf(timetables: Timetable[], {from, to}: DateRange): Span & {lastOut
   return {
     start: Math.min(...timetables.map(timetable => timetable.on(from).start)),
     end: Math.max(...last.map(workDate => workDate.end)),
-    lastOut: Math.max(...last.map(workDate => lastChanceToClose(workDate, workDate.end))),
+    lastOut: Math.max(...last.map(workDate => lastChanceToClose(workDate))),
   };
 }
 
