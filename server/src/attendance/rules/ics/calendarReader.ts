@@ -1,19 +1,15 @@
-// The process that reads calendar files for the server. It ends with its parent.
+// The process that reads calendar files for the server.
 import {Refusal} from '@workplace/core';
-import type {CalendarPreview, calendarRefusals} from '@workplace/core/attendance';
+import {calendarRefusals} from '@workplace/core/attendance';
+import {answerServer} from '../../../otherProcess';
 import {proposalOf, type ImportSetting} from './proposal';
 
 export type Question = ImportSetting & {bytes: Buffer};
 
-type Code = keyof typeof calendarRefusals;
-export type Answer = CalendarPreview | {refusal: Code};
-
-function answerTo({bytes, ...setting}: Question): Answer {
+answerServer(({bytes, ...setting}: Question) => {
   try {
     return proposalOf(bytes, setting);
   } catch (error) {
-    return {refusal: error instanceof Refusal ? (error.code as Code) : 'notACalendar'};
+    throw error instanceof Refusal ? error : calendarRefusals.notACalendar();
   }
-}
-
-process.on('message', (question: Question) => process.send?.(answerTo(question)));
+});
