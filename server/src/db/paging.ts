@@ -15,7 +15,7 @@ interface Order<Row> {
 
 const CURSORS = {number: z.tuple([z.int(), id]), text: z.tuple([text(400), id])};
 
-function readCursor(cursor: string, type: keyof typeof CURSORS): [string | number, string] {
+export function readCursor(cursor: string, type: keyof typeof CURSORS): [string | number, string] {
   try {
     return CURSORS[type].parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
@@ -41,6 +41,15 @@ export async function paged<Db, Table extends keyof Db, Row>(
     .orderBy(second, direction)
     .limit(size + 1)
     .execute()) as Row[];
+  return pageOfRows(rows, keyOf, size);
+}
+
+/** A page from rows in order, of which one more than its size was asked for. */
+export function pageOfRows<Row>(
+  rows: Row[],
+  keyOf: Order<Row>['keyOf'],
+  size = PAGE_SIZE,
+): Page<Row> {
   const last = rows.length > size ? rows[size - 1] : undefined;
   return {
     items: rows.slice(0, size),

@@ -42,3 +42,16 @@ export function prepared<Args extends object, Row>(
       : (await sql.executeQuery<Row>({...query, parameters})).rows;
   };
 }
+
+/** The same for a query whose text depends on a few choices, its `shape`. Each is compiled once. */
+export function preparedByShape<Shape, Args extends object, Row>(
+  build: (shape: Shape, sql: Sql, args: Args, dialect: Reader['dialect']) => Compilable<Row>,
+): (shape: Shape, reader: Reader, args: Args) => Promise<Row[]> {
+  const queries = new Map<string, (reader: Reader, args: Args) => Promise<Row[]>>();
+  return (shape, reader, args) => {
+    const key = JSON.stringify(shape);
+    const query = queries.get(key) ?? prepared<Args, Row>((...given) => build(shape, ...given));
+    queries.set(key, query);
+    return query(reader, args);
+  };
+}
