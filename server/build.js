@@ -9,6 +9,7 @@ await build({
     workplace: path('src/cli.ts'),
     calendarReader: path('src/attendance/rules/ics/calendarReader.ts'),
     readerThread: path('src/db/readerThread.js'),
+    customerReader: path('src/customers/tools/importing/customerReader.ts'),
     sample: path('src/learning/sample.mp3'),
   },
   loader: {'.mp3': 'copy'},

@@ -4,10 +4,11 @@ import type {Actor} from '../accounts/actor';
 import {holdMembers} from '../companies/membership';
 import {membershipOf} from '../companies/queries';
 import type {Database, Reader, Transaction} from '../db/database';
+import {prepared} from '../db/prepared';
 import {found} from '../db/records';
 import type {Tables} from '../db/schema';
 import {shelvesOf} from './shelves';
-import {announceCustomers, replaceCustomer, toCustomer} from './store';
+import {announceCustomers, replaceCustomers, toCustomer} from './store';
 
 /** The customers that a viewer may see, reserved ones too, to select from. */
 export const visibleCustomers = (
@@ -25,10 +26,12 @@ export const visibleCustomers = (
       ),
     );
 
-export async function findCustomer({sql}: Reader, id: string): Promise<Customer | undefined> {
-  const row = await sql.selectFrom('customers').selectAll().where('id', '=', id).executeTakeFirst();
-  return row && toCustomer(row);
-}
+const customerById = prepared((sql, args: {id: string}) =>
+  sql.selectFrom('customers').selectAll().where('id', '=', args.id),
+);
+
+export const findCustomer = async (reader: Reader, id: string): Promise<Customer | undefined> =>
+  (await customerById(reader, {id})).map(toCustomer)[0];
 
 export async function readCustomer(reader: Reader, viewer: Viewer, id: string): Promise<Customer> {
   const customer = await findCustomer(reader, id);
@@ -78,5 +81,5 @@ export async function changeCustomer(
     return before;
   }
   await announceCustomers(tx, [before, after]);
-  return replaceCustomer(tx, before, after);
+  return found((await replaceCustomers(tx, [{before, after}]))[0]);
 }

@@ -2,12 +2,12 @@ import {fill, refuse} from '@workplace/core';
 import {customerRefusals, rightsOver, type Customer} from '@workplace/core/customers';
 import type {Actor} from '../accounts/actor';
 import type {Departure} from '../area';
-import {requireMembers} from '../companies/queries';
+import {adminIdsOf, requireMembers} from '../companies/queries';
 import type {Transaction} from '../db/database';
 import {publish} from '../events/publish';
 import {lockCustomer} from './access';
-import {userShelf} from './shelves';
-import {announceCustomers, replaceCustomer, toCustomer} from './store';
+import {hashOf, userShelf} from './shelves';
+import {announceCustomers, replaceCustomers, toCustomer} from './store';
 
 const GIVEN_ONE = {en: '{admin} assigned {name} to you', zh: '{admin} 将客户“{name}”分配给了你'};
 const GIVEN_MANY = {
@@ -43,7 +43,6 @@ export async function assignCustomers(
   ownerId: string | null,
 ): Promise<void> {
   const before: Customer[] = [];
-  const after: Customer[] = [];
   // In one order, so that two admins cannot wait for each other's locks.
   for (const id of [...new Set(ids)].sort()) {
     const customer = await lockCustomer(tx, actor, id);
@@ -55,30 +54,67 @@ export async function assignCustomers(
     }
   }
   await requireMembers(tx, actor.companyId, ownerId ? [ownerId] : []);
-  for (const customer of before) {
-    after.push(await replaceCustomer(tx, customer, {...customer, ownerId}));
-  }
+  const after = await replaceCustomers(
+    tx,
+    before.map(one => ({before: one, after: {...one, ownerId}})),
+  );
   await announceCustomers(tx, [...before, ...after]);
   await tellAssignee(tx, actor, after);
 }
 
+/** In a few statements, since someone who has imported the company's customers holds thousands. */
+async function unassignAll(tx: Transaction, {userId, companyId}: Departure): Promise<void> {
+  const held = tx.sql
+    .selectFrom('customers')
+    .select('id')
+    .where('ownerId', '=', userId)
+    .where('scope', '=', 'company');
+  if (!(await held.limit(1).executeTakeFirst())) {
+    return;
+  }
+  await tx.sql
+    .deleteFrom('customerTerms')
+    .where('holderHash', '=', hashOf(userShelf(userId)))
+    .where('customerId', 'in', held)
+    .execute();
+  await tx.sql
+    .deleteFrom('customerShelves')
+    .where('customerId', 'in', held)
+    .where('holder', '=', userShelf(userId))
+    .execute();
+  // Only the company's shelf is left, and admins are reminded of what nobody holds.
+  await tx.sql
+    .updateTable('customerShelves')
+    .set(row => ({
+      remindAt: row.case().when('status', '=', 'active').then(row.ref('nextFollowUpAt')).end(),
+    }))
+    .where('customerId', 'in', held)
+    .execute();
+  await tx.sql
+    .updateTable('customers')
+    .set(row => ({ownerId: null, version: row('version', '+', 1)}))
+    .where('id', 'in', held)
+    .execute();
+  await publish(tx, [userId, ...(await adminIdsOf(tx, companyId))], {type: 'customer.changed'});
+}
+
 /** A leaver's company customers go to nobody, and co-managing ends in both directions. */
-export async function releaseCustomers(tx: Transaction, {userId}: Departure): Promise<void> {
+export async function releaseCustomers(tx: Transaction, departure: Departure): Promise<void> {
+  const {userId} = departure;
+  await unassignAll(tx, departure);
   const rows = await tx.sql
     .selectFrom('customerShelves')
     .innerJoin('customers', 'id', 'customerId')
     .selectAll('customers')
     .where('holder', '=', userShelf(userId))
-    .where(eb => eb('scope', '=', 'company').or('managerIds', '!=', '[]'))
+    .where('managerIds', '!=', '[]')
     .execute();
   const shared = rows.map(toCustomer);
-  for (const customer of shared) {
-    const {scope, ownerId, managerIds} = customer;
-    await replaceCustomer(tx, customer, {
-      ...customer,
-      ownerId: scope === 'company' ? null : ownerId,
-      managerIds: ownerId === userId ? [] : managerIds.filter(id => id !== userId),
-    });
-  }
+  const changes = shared.map(before => {
+    const managerIds =
+      before.ownerId === userId ? [] : before.managerIds.filter(id => id !== userId);
+    return {before, after: {...before, managerIds}};
+  });
+  await replaceCustomers(tx, changes);
   await announceCustomers(tx, shared);
 }

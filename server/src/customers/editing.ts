@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {refuse, type ParsedOf} from '@workplace/core';
 import {
   afterCadence,
@@ -6,9 +7,11 @@ import {
   emptyPlan,
   phoneKeyOf,
   rightsOver,
+  searchTermsOf,
   type Customer,
   type CustomerFields,
   type customersApi,
+  type Scope,
 } from '@workplace/core/customers';
 import {toIso} from '@workplace/core/time';
 import type {Actor} from '../accounts/actor';
@@ -18,9 +21,9 @@ import {createOnce} from '../db/records';
 import {changeCustomer, findCustomer, lockCustomer} from './access';
 import {tellAssignee} from './assignment';
 import {refuseDuplicate} from './duplicates';
-import {announceCustomers, deleteCustomer, insertCustomer} from './store';
+import {announceCustomers, deleteCustomer, insertCustomers, type Arrival} from './store';
 
-export type NewCustomer = ParsedOf<typeof customersApi.create>['body'];
+type NewCustomer = ParsedOf<typeof customersApi.create>['body'];
 type Edit = Partial<CustomerFields> & {allowDuplicate?: boolean};
 
 const OPTIONAL_TEXTS = ['org', 'title', 'phone', 'email', 'addressText'] as const;
@@ -73,8 +76,58 @@ async function edited(
     : afterChoice(customer, edit.nextFollowUpAt, {at: Date.now(), zone: actor.timeZone});
 }
 
-/** Stores a new customer inside `writeAs`. It tells nobody: follow it with `announceCustomers`. */
-export async function addCustomer(
+/** A customer with nothing but a name, held by the actor. */
+const blankCustomer = (actor: Actor, id: string, scope: Scope, name: string): Customer => ({
+  id,
+  scope,
+  companyId: scope === 'company' ? actor.companyId : null,
+  ownerId: actor.userId,
+  managerIds: [],
+  name,
+  org: null,
+  title: null,
+  phone: null,
+  phoneKey: null,
+  email: null,
+  addressText: null,
+  tags: [],
+  status: 'active',
+  reservedAt: null,
+  createdBy: actor.userId,
+  createdAt: toIso(Date.now()),
+  version: 1,
+  // Last, since V8 is slow to add many fields to a copy.
+  ...emptyPlan(actor.timeZone),
+});
+
+/** A new customer's fields, with what follows from them. */
+export interface Checked {
+  fields: CustomerFields;
+  phoneKey: string | null;
+  terms: string[];
+}
+
+/** Stores many new customers for the actor inside `writeAs`. It warns of no duplicate and tells nobody. */
+export async function addCustomers(
+  tx: Transaction,
+  actor: Actor,
+  scope: Scope,
+  many: readonly Checked[],
+): Promise<Customer[]> {
+  if (scope === 'company' && !actor.companyId) {
+    throw refuse.noCompany();
+  }
+  const arrivals: Arrival[] = [];
+  for (const {fields, phoneKey, terms} of many) {
+    const blank = blankCustomer(actor, randomUUID(), scope, fields.name);
+    const withPhone = {...blank, phone: fields.phone || null, phoneKey};
+    arrivals.push({after: await edited(tx, actor, withPhone, fields), terms});
+  }
+  await insertCustomers(tx, arrivals);
+  return arrivals.map(({after}) => after);
+}
+
+async function addCustomer(
   tx: Transaction,
   actor: Actor,
   id: string,
@@ -89,28 +142,10 @@ export async function addCustomer(
     }
     await requireMembers(tx, actor.companyId, ownerId ? [ownerId] : []);
   }
-  const blank: Customer = {
-    ...emptyPlan(actor.timeZone),
-    id,
-    scope,
-    companyId: scope === 'company' ? actor.companyId : null,
-    ownerId,
-    managerIds: [],
-    name: fields.name,
-    org: null,
-    title: null,
-    phone: null,
-    phoneKey: null,
-    email: null,
-    addressText: null,
-    tags: [],
-    status: 'active',
-    reservedAt: null,
-    createdBy: actor.userId,
-    createdAt: toIso(Date.now()),
-    version: 1,
-  };
-  return insertCustomer(tx, await edited(tx, actor, blank, fields));
+  const blank = {...blankCustomer(actor, id, scope, fields.name), ownerId};
+  const customer = await edited(tx, actor, blank, fields);
+  await insertCustomers(tx, [{after: customer, terms: searchTermsOf(customer)}]);
+  return customer;
 }
 
 export const createCustomer = (

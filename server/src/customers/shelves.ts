@@ -1,4 +1,5 @@
 import {createHash} from 'node:crypto';
+import {LRUCache} from 'lru-cache';
 import {
   quietSince,
   searchTermsOf,
@@ -6,8 +7,10 @@ import {
   type Customer,
   type Viewer,
 } from '@workplace/core/customers';
+import {insertRows} from '../db/bulk';
 import type {Transaction} from '../db/database';
-import type {ShelfRow} from './tables';
+import {prepared, preparedByShape} from '../db/prepared';
+import type {ShelfRow, TermRow} from './tables';
 
 export const userShelf = (userId: string): string => `u${userId}`;
 
@@ -20,8 +23,12 @@ export const shelvesOf = (viewer: Viewer): string[] => [
   ...adminShelves(viewer),
 ];
 
-export const hashOf = (holder: string): number =>
-  createHash('sha256').update(holder).digest().readUIntBE(0, 6);
+const hashes = new LRUCache<string, number>({
+  max: 100,
+  memoMethod: holder => createHash('sha256').update(holder).digest().readUIntBE(0, 6),
+});
+
+export const hashOf = (holder: string): number => hashes.memo(holder);
 
 export const peopleHolding = ({ownerId, managerIds}: Customer): string[] =>
   ownerId ? [ownerId, ...managerIds] : managerIds;
@@ -37,11 +44,12 @@ const holdersOf = (customer: Customer | undefined): string[] =>
 function shelfRows(customer: Customer): ShelfRow[] {
   const {id, status, ownerId} = customer;
   const next = customer.nextFollowUpAt ? Date.parse(customer.nextFollowUpAt) : null;
+  const sortName = sortNameOf(customer.name);
   return holdersOf(customer).map(holder => ({
     customerId: id,
     holder,
     status,
-    sortName: sortNameOf(customer.name),
+    sortName,
     nextFollowUpAt: next,
     remindAt: status === 'active' && (holder[0] === 'u' || !ownerId) ? next : null,
     quietSince: quietSince(customer),
@@ -56,49 +64,62 @@ function sharedStart(term: string, previous = ''): number {
   return length;
 }
 
-interface Filed {
-  customer: Customer;
-  terms: string[];
+const termRows = (holderHash: number, customerId: string, terms: string[]): TermRow[] =>
+  terms.map((term, index) => ({
+    holderHash,
+    term,
+    customerId,
+    shared: sharedStart(term, terms[index - 1]),
+  }));
+
+/** A customer's state before and after a write. Either may be none. */
+export interface Move {
+  before?: Customer;
+  after?: Customer;
+  /** The search terms of `after`, where they are not those of `before`. */
+  terms?: string[];
 }
 
-export const withTerms = (customer: Customer): Filed => ({
-  customer,
-  terms: searchTermsOf(customer),
-});
+const unshelve = prepared((sql, args: {id: string}) =>
+  sql.deleteFrom('customerShelves').where('customerId', '=', args.id),
+);
 
-/** Moves a customer's shelf rows and search terms from one state to another. Either may be none. */
-export async function reshelve(
-  {sql}: Transaction,
-  customerId: string,
-  before: Filed | undefined,
-  after: Filed | undefined,
-): Promise<void> {
-  const [had, has] = [holdersOf(before?.customer), holdersOf(after?.customer)];
-  const sameTerms = String(before?.terms) === String(after?.terms);
-  const changed = (holders: string[], others: string[]): number[] =>
-    holders.filter(holder => !sameTerms || !others.includes(holder)).map(hashOf);
-  if (before) {
-    await sql.deleteFrom('customerShelves').where('customerId', '=', customerId).execute();
-    for (const holderHash of before.terms.length > 0 ? changed(had, has) : []) {
-      await sql
-        .deleteFrom('customerTerms')
-        .where('holderHash', '=', holderHash)
-        .where('term', 'in', before.terms)
-        .where('customerId', '=', customerId)
-        .execute();
+const unfile = preparedByShape(
+  (count: number, sql, args: {hash: number; id: string} & Record<number, string>) =>
+    sql
+      .deleteFrom('customerTerms')
+      .where('holderHash', '=', args.hash)
+      .where(
+        'term',
+        'in',
+        Array.from({length: count}, (_, index) => args[index] ?? ''),
+      )
+      .where('customerId', '=', args.id),
+);
+
+/** Moves customers' shelf rows and search terms from one state to another. */
+export async function reshelve(tx: Transaction, moves: readonly Move[]): Promise<void> {
+  const filed: TermRow[] = [];
+  for (const {before, after, terms} of moves) {
+    const [had, has] = [holdersOf(before), holdersOf(after)];
+    const changed = (holders: string[], others: string[]): number[] =>
+      holders.filter(holder => terms || !others.includes(holder)).map(hashOf);
+    const [left, joined] = [changed(had, has), changed(has, had)];
+    const old = before && left.length + joined.length > 0 ? searchTermsOf(before) : [];
+    if (before) {
+      await unshelve(tx, before);
+      for (const hash of old.length > 0 ? left : []) {
+        await unfile(old.length, tx, {...old, hash, id: before.id});
+      }
+    }
+    if (after) {
+      filed.push(...joined.flatMap(hash => termRows(hash, after.id, terms ?? old)));
     }
   }
-  if (after) {
-    const {customer, terms} = after;
-    await sql.insertInto('customerShelves').values(shelfRows(customer)).execute();
-    for (const holderHash of terms.length > 0 ? changed(has, had) : []) {
-      const rows = terms.map((term, index) => ({
-        holderHash,
-        term,
-        customerId,
-        shared: sharedStart(term, terms[index - 1]),
-      }));
-      await sql.insertInto('customerTerms').values(rows).execute();
-    }
-  }
+  await insertRows(
+    tx,
+    'customerShelves',
+    moves.flatMap(({after}) => (after ? shelfRows(after) : [])),
+  );
+  await insertRows(tx, 'customerTerms', filed);
 }

@@ -1,9 +1,16 @@
-import type {Cadence, Customer} from '@workplace/core/customers';
+import {
+  customerSchema,
+  searchTermsOf,
+  type Cadence,
+  type Customer,
+} from '@workplace/core/customers';
 import {toIso, toIsoOrNull} from '@workplace/core/time';
 import {adminIdsOf} from '../companies/queries';
+import {insertRows} from '../db/bulk';
 import type {Transaction} from '../db/database';
+import {preparedByShape} from '../db/prepared';
 import {publish} from '../events/publish';
-import {peopleHolding, reshelve, withTerms} from './shelves';
+import {peopleHolding, reshelve} from './shelves';
 import type {CustomerRow} from './tables';
 
 export const toCustomer = (row: CustomerRow): Customer => ({
@@ -21,7 +28,7 @@ export const toCustomer = (row: CustomerRow): Customer => ({
 export const millisOrNull = (instant: string | null): number | null =>
   instant === null ? null : Date.parse(instant);
 
-const toRow = (customer: Customer, terms: string[]): CustomerRow => ({
+const toRow = (customer: Customer, terms: string[] = []): CustomerRow => ({
   ...customer,
   managerIds: JSON.stringify(customer.managerIds),
   tags: JSON.stringify(customer.tags),
@@ -34,29 +41,58 @@ const toRow = (customer: Customer, terms: string[]): CustomerRow => ({
   searchText: terms.map(term => ` ${term}`).join(''),
 });
 
-export async function insertCustomer(tx: Transaction, customer: Customer): Promise<Customer> {
-  const filed = withTerms(customer);
-  await tx.sql.insertInto('customers').values(toRow(customer, filed.terms)).execute();
-  await reshelve(tx, customer.id, undefined, filed);
-  return customer;
+export interface Arrival {
+  after: Customer;
+  terms: string[];
 }
 
-/** `before` must have been read under the customer's lock. */
-export async function replaceCustomer(
+export async function insertCustomers(
   tx: Transaction,
-  before: Customer,
-  changed: Customer,
-): Promise<Customer> {
-  const filed = withTerms({...changed, version: before.version + 1});
-  const {id, ...row} = toRow(filed.customer, filed.terms);
-  await tx.sql.updateTable('customers').set(row).where('id', '=', id).execute();
-  await reshelve(tx, id, withTerms(before), filed);
-  return filed.customer;
+  arrivals: readonly Arrival[],
+): Promise<void> {
+  await insertRows(
+    tx,
+    'customers',
+    arrivals.map(({after, terms}) => toRow(after, terms)),
+  );
+  await reshelve(tx, arrivals);
 }
 
-export async function deleteCustomer(tx: Transaction, customer: Customer): Promise<void> {
-  await reshelve(tx, customer.id, withTerms(customer), undefined);
-  await tx.sql.deleteFrom('customers').where('id', '=', customer.id).execute();
+const spelling = ({name, org, tags, phone, phoneKey}: Customer): string =>
+  JSON.stringify([name, org, tags, phone, phoneKey]);
+
+const CHANGEABLE = customerSchema
+  .keyof()
+  .exclude(['id', 'scope', 'companyId', 'createdBy', 'createdAt']).options;
+
+const update = preparedByShape((respelt: boolean, sql, row: CustomerRow) =>
+  sql
+    .updateTable('customers')
+    .set(Object.fromEntries(CHANGEABLE.map(column => [column, row[column]])))
+    .$if(respelt, query => query.set({searchText: row.searchText}))
+    .where('id', '=', row.id),
+);
+
+/** Each `before` must have been read under its customer's lock. Returns the customers as stored. */
+export async function replaceCustomers(
+  tx: Transaction,
+  changes: readonly {before: Customer; after: Customer}[],
+): Promise<Customer[]> {
+  const moves = changes.map(({before, after}) => ({
+    before,
+    after: {...after, version: before.version + 1},
+    terms: spelling(before) === spelling(after) ? undefined : searchTermsOf(after),
+  }));
+  for (const {after, terms} of moves) {
+    await update(Boolean(terms), tx, toRow(after, terms));
+  }
+  await reshelve(tx, moves);
+  return moves.map(move => move.after);
+}
+
+export async function deleteCustomer(tx: Transaction, before: Customer): Promise<void> {
+  await reshelve(tx, [{before}]);
+  await tx.sql.deleteFrom('customers').where('id', '=', before.id).execute();
 }
 
 /** Tells everyone who sees any of these. Pass the states before and after, to reach those who lose sight. */

@@ -74,6 +74,8 @@ export function openSqlite(path: string): Database {
   writer.pragma('foreign_keys = ON');
   // 16 MB. A rush rewrites the same index pages, which a longer log then copies back only once.
   writer.pragma('wal_autocheckpoint = 4000');
+  // What a savepoint may have to undo would otherwise go to a temporary file, page by page.
+  writer.pragma('temp_store = MEMORY');
   const reader = new Sqlite(path, {readonly: true});
   const {dialect, sql, execute} = readerOver(writer);
   const thread = readerThreadOn(path);

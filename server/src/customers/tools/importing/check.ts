@@ -1,15 +1,15 @@
 import moment from 'moment';
 import {date, email, instant, say, timeOfDay, wordedIn, type Text} from '@workplace/core';
-import {customerFields, MORNING, phoneKeyOf, type CustomerFields} from '@workplace/core/customers';
+import {customerFields, MORNING, phoneKeyOf, searchTermsOf} from '@workplace/core/customers';
 import {instantAt, toIso} from '@workplace/core/time';
 import type {Actor} from '../../../accounts/actor';
+import type {Checked} from '../../editing';
 import {TEXT_FIELDS, type Entry} from './entry';
+import {identityOf, type Identity} from './known';
 import {FIELD_NAMES, REASONS} from './reasons';
 
-export interface Candidate {
-  entry: Entry;
-  fields: CustomerFields;
-  phoneKey: string | null;
+export interface Candidate extends Checked {
+  identity: Identity;
   notes: string[];
 }
 
@@ -72,7 +72,9 @@ export function checkEntry(entry: Entry, {language, region, timeZone}: Actor): C
   // A number that passed through a column of decimals ends in ".0".
   const number = phone.replace(/^(\d+)\.0$/, '$1');
   const phoneKey = phoneKeyOf(number, region);
-  const address = email.safeParse(mailbox.replace(/^mailto:/i, '').split(/[;,]/)[0]).data;
+  const address = mailbox
+    ? email.safeParse(mailbox.replace(/^mailto:/i, '').split(/[;,]/)[0]).data
+    : undefined;
   const {data: fields, error} = customerFields.safeParse(
     {
       name: name || org,
@@ -95,5 +97,12 @@ export function checkEntry(entry: Entry, {language, region, timeZone}: Actor): C
     ...(phone && !phoneKey ? [about(REASONS.noDigits, phone)] : []),
     ...(mailbox && !address ? [about(REASONS.badEmail, mailbox)] : []),
   ];
-  return {entry, fields, phoneKey, notes};
+  const person = {
+    name: fields.name,
+    org: fields.org ?? null,
+    phone: fields.phone ?? null,
+    phoneKey,
+  };
+  const terms = searchTermsOf({...person, tags: fields.tags ?? []});
+  return {fields, phoneKey, terms, identity: identityOf({...person, email: address}), notes};
 }

@@ -13,8 +13,11 @@ const LINE_END = /\r{0,2}\n|\r/g;
 /** Contact cards fold their photos into many short lines. */
 const MAX_LINES = 600_000;
 
+export const isWorkbook = (bytes: Buffer): boolean =>
+  [ZIP, COMPOUND_FILE].includes(bytes.toString('hex', 0, 4));
+
 async function readAnyFormat(bytes: Buffer): Promise<Contents | null> {
-  if ([ZIP, COMPOUND_FILE].includes(bytes.toString('hex', 0, 4))) {
+  if (isWorkbook(bytes)) {
     return readWorkbook(bytes);
   }
   if (!isUtf8(bytes) || bytes.includes(0)) {

@@ -2,20 +2,31 @@ import {fold, sortNameOf, type Scope} from '@workplace/core/customers';
 import type {Actor} from '../../../accounts/actor';
 import type {Reader} from '../../../db/database';
 import {adminShelves, userShelf} from '../../shelves';
-import type {Candidate} from './check';
 
-interface Identity {
+interface Person {
   name: string;
-  org?: string | null;
+  org: string | null;
   email?: string | null;
   phoneKey: string | null;
 }
 
-export const identityOf = ({fields, phoneKey}: Candidate): Identity => ({...fields, phoneKey});
+export interface Identity {
+  sortName: string;
+  phoneKey: string | null;
+  /** Name and phone, and name, organisation and email, as they are compared. */
+  byPhone: string;
+  byDetails: string;
+}
 
-const nameOf = ({name}: Identity): string => fold(name) || name;
-const detailsOf = (one: Identity): string =>
-  `${nameOf(one)}|${fold(one.org ?? '')}|${one.email ?? ''}`;
+export function identityOf({name, org, email, phoneKey}: Person): Identity {
+  const folded = fold(name) || name;
+  return {
+    sortName: sortNameOf(name),
+    phoneKey,
+    byPhone: `${phoneKey}|${folded}`,
+    byDetails: `${folded}|${fold(org ?? '')}|${email ?? ''}`,
+  };
+}
 
 /**
  * Finds a customer again. Two are the same if they share a name and a phone or, where either has no
@@ -25,18 +36,14 @@ export class Register<Value> {
   private readonly values = new Map<string, Value>();
 
   add(one: Identity, value: Value): void {
-    this.values.set(`any|${detailsOf(one)}`, value);
-    this.values.set(
-      one.phoneKey ? `${one.phoneKey}|${nameOf(one)}` : `none|${detailsOf(one)}`,
-      value,
-    );
+    this.values.set(`any|${one.byDetails}`, value);
+    this.values.set(one.phoneKey ? one.byPhone : `none|${one.byDetails}`, value);
   }
 
   find(one: Identity): Value | undefined {
     return one.phoneKey
-      ? (this.values.get(`${one.phoneKey}|${nameOf(one)}`) ??
-          this.values.get(`none|${detailsOf(one)}`))
-      : this.values.get(`any|${detailsOf(one)}`);
+      ? (this.values.get(one.byPhone) ?? this.values.get(`none|${one.byDetails}`))
+      : this.values.get(`any|${one.byDetails}`);
   }
 }
 
@@ -50,7 +57,7 @@ export async function storedLike(
   {sql}: Reader,
   actor: Actor,
   scope: Scope,
-  candidates: readonly Candidate[],
+  candidates: readonly Identity[],
 ): Promise<Stored> {
   const customers = new Register<true>();
   if (candidates.length === 0) {
@@ -59,7 +66,7 @@ export async function storedLike(
   // The whole company is compared, also what a member may not see, as for any new customer.
   const holders =
     scope === 'company' ? adminShelves({...actor, role: 'admin'}) : [userShelf(actor.userId)];
-  const names = candidates.map(({fields}) => sortNameOf(fields.name));
+  const names = candidates.map(({sortName}) => sortName);
   const phones = candidates.map(({phoneKey}) => phoneKey ?? '');
   const byName = await sql
     .selectFrom('customerShelves as shelf')
@@ -80,6 +87,6 @@ export async function storedLike(
     .where('holder', 'in', holders)
     .where('scope', '=', scope)
     .execute();
-  byName.forEach(row => customers.add(row, true));
+  byName.forEach(row => customers.add(identityOf(row), true));
   return {customers, phoneKeys: new Set(byPhone.map(row => row.phoneKey))};
 }

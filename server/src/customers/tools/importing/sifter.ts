@@ -1,18 +1,20 @@
 import {say, type ParsedOf} from '@workplace/core';
-import type {importApi, ImportRemark} from '@workplace/core/customers/tools';
+import {IMPORT_SAMPLE, type importApi, type ImportRemark} from '@workplace/core/customers/tools';
 import type {Actor} from '../../../accounts/actor';
 import type {Reader} from '../../../db/database';
 import {duplicateWarning} from '../../duplicates';
-import {checkEntry, type Candidate} from './check';
+import type {Candidate} from './check';
 import type {Entry} from './entry';
-import {identityOf, Register, storedLike, type Stored} from './known';
+import {Register, storedLike, type Stored} from './known';
 import {REASONS} from './reasons';
+import type {CheckedEntry} from './steps';
 
 export type ImportOptions = ParsedOf<typeof importApi.run>['query'];
 
 /** Decides, batch by batch, which rows of one file are new, and keeps the reasons for the rest. */
 export class Sifter {
-  readonly accepted: Candidate[] = [];
+  created = 0;
+  readonly sample: Candidate['fields'][] = [];
   readonly skipped: ImportRemark[] = [];
   readonly notes: ImportRemark[] = [];
   sharingPhones = 0;
@@ -24,14 +26,13 @@ export class Sifter {
     private readonly options: ImportOptions,
   ) {}
 
-  async sift(reader: Reader, entries: readonly Entry[]): Promise<Candidate[]> {
+  async sift(reader: Reader, checked: readonly CheckedEntry[]): Promise<Candidate[]> {
     const {actor, options} = this;
-    const checked = entries.map(entry => ({entry, candidate: checkEntry(entry, actor)}));
     const candidates = checked.flatMap(({candidate}) =>
-      typeof candidate === 'string' ? [] : candidate,
+      typeof candidate === 'string' ? [] : candidate.identity,
     );
     const stored = await storedLike(reader, actor, options.scope, candidates);
-    const before = this.accepted.length;
+    const accepted: Candidate[] = [];
     for (const {entry, candidate} of checked) {
       if (typeof candidate === 'string') {
         this.remark(this.skipped, entry, candidate);
@@ -41,10 +42,11 @@ export class Sifter {
       if (reason) {
         this.remark(this.skipped, entry, reason);
       } else {
-        this.accept(candidate);
+        this.accept(entry, candidate);
+        accepted.push(candidate);
       }
     }
-    return this.accepted.slice(before);
+    return accepted;
   }
 
   private async objection(
@@ -55,11 +57,11 @@ export class Sifter {
     const {actor, options} = this;
     const {language} = actor;
     const {phoneKey} = candidate;
-    const earlier = this.inFile.find(identityOf(candidate));
+    const earlier = this.inFile.find(candidate.identity);
     if (earlier) {
       return say(REASONS.repeated, language, {place: earlier.place[language]});
     }
-    if (stored.customers.find(identityOf(candidate))) {
+    if (stored.customers.find(candidate.identity)) {
       return REASONS.known[language];
     }
     // Colleagues in one file often share a switchboard, and that clashes with nobody's claim.
@@ -71,9 +73,9 @@ export class Sifter {
     return (await duplicateWarning(reader, actor, options.scope, phoneKey))?.text[language];
   }
 
-  private accept(candidate: Candidate): void {
+  private accept(entry: Entry, candidate: Candidate): void {
     const {language} = this.actor;
-    const {entry, phoneKey, notes} = candidate;
+    const {phoneKey, notes} = candidate;
     const sharer = this.firstWithPhone.get(phoneKey);
     if (sharer) {
       notes.push(say(REASONS.sharedPhone, language, {place: sharer.place[language]}));
@@ -83,8 +85,10 @@ export class Sifter {
     if (notes.length > 0) {
       this.remark(this.notes, entry, notes.join(' '));
     }
-    this.inFile.add(identityOf(candidate), entry);
-    this.accepted.push(candidate);
+    this.inFile.add(candidate.identity, entry);
+    if (++this.created <= IMPORT_SAMPLE) {
+      this.sample.push(candidate.fields);
+    }
   }
 
   private remark(list: ImportRemark[], entry: Entry, reason: string): void {

@@ -1,4 +1,3 @@
-import {setImmediate} from 'node:timers/promises';
 import type VCard from 'vcf';
 import {fill} from '@workplace/core';
 import {clipped, MAX_TAGS_READ} from './bounds';
@@ -96,7 +95,6 @@ export async function readCards(cards: readonly string[]): Promise<Entry[]> {
     } catch {
       entries.push({...at, fault: REASONS.brokenCard});
     }
-    await setImmediate();
   }
   return entries;
 }

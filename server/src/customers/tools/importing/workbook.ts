@@ -1,4 +1,3 @@
-import {setImmediate} from 'node:timers/promises';
 import {Refusal} from '@workplace/core';
 import {importRefusals, MAX_UNZIPPED_BYTES} from '@workplace/core/customers/tools';
 import {SECOND, toIso} from '@workplace/core/time';
@@ -48,7 +47,6 @@ async function unzip(bytes: Buffer): Promise<Buffer[]> {
     if (Math.max(size, declared) > MAX_UNZIPPED_BYTES) {
       throw importRefusals.workbookTooLarge();
     }
-    await setImmediate();
   }
   return parts.map(chunks => Buffer.concat(chunks));
 }

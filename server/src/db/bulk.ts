@@ -1,0 +1,48 @@
+import {CompiledQuery, type Insertable} from 'kysely';
+import type {Transaction} from './database';
+import type {Tables} from './schema';
+
+const MOST_AT_ONCE = 128;
+
+const NO_QUERY = CompiledQuery.raw('');
+const statements = new Map<string, string>();
+
+function statementFor(
+  dialect: Transaction['dialect'],
+  into: string,
+  width: number,
+  count: number,
+): string {
+  const key = `${dialect} ${count} ${into}`;
+  let text = statements.get(key);
+  if (!text) {
+    let last = 0;
+    const mark = (): string => (dialect === 'sqlite' ? '?' : `$${++last}`);
+    const row = (): string => `(${Array.from({length: width}, mark).join()})`;
+    text = `insert into ${into} values ${Array.from({length: count}, row).join()}`;
+    statements.set(key, text);
+  }
+  return text;
+}
+
+/**
+ * Inserts rows that all have the same columns. Kysely takes longer to build such a statement than
+ * the database does to run it, so each is written once, for a power of two of rows.
+ */
+export async function insertRows<Table extends keyof Tables>(
+  {dialect, sql}: Transaction,
+  table: Table,
+  rows: readonly Insertable<Tables[Table]>[],
+): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {}) as (keyof Insertable<Tables[Table]> & string)[];
+  const into = `"${table}" ("${columns.join('", "')}")`;
+  for (let start = 0; start < rows.length;) {
+    const count = Math.min(MOST_AT_ONCE, 2 ** Math.floor(Math.log2(rows.length - start)));
+    const values: unknown[] = [];
+    for (const row of rows.slice(start, (start += count))) {
+      columns.forEach(column => values.push(row[column]));
+    }
+    const text = statementFor(dialect, into, columns.length, count);
+    await sql.executeQuery({...NO_QUERY, sql: text, parameters: values});
+  }
+}
