@@ -26,6 +26,18 @@ export const saveRule = (ruleId: string | undefined, body: RuleInput): Promise<R
     ? write('attendance', rulesApi.addVersion, {params: {id: ruleId}, body})
     : write('attendance', rulesApi.create, {body});
 
+export const withdrawVersion = (id: string, versionId: string): Promise<RuleDetail> =>
+  write('attendance', rulesApi.withdrawVersion, {params: {id, versionId}});
+
+export const deleteRule = (id: string): Promise<unknown> =>
+  write('attendance', rulesApi.remove, {params: {id}});
+
+export const retireRule = (id: string): Promise<RuleDetail> =>
+  write('attendance', rulesApi.retire, {params: {id}});
+
+export const restoreRule = (id: string): Promise<RuleDetail> =>
+  write('attendance', rulesApi.restore, {params: {id}});
+
 export const setDates = (id: string, dates: CalendarEntry[]): Promise<RuleDetail> =>
   write('attendance', rulesApi.setDates, {params: {id}, body: {dates}});
 

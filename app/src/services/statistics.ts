@@ -1,15 +1,18 @@
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
-import type {ReplyOf} from '@workplace/core';
+import {useQuery, type InfiniteData, type UseQueryResult} from '@tanstack/react-query';
+import type {Page, ReplyOf} from '@workplace/core';
 import {
   statisticsApi,
   type FlaggedPunch,
   type MonthStatus,
   type ReviewFlag,
+  type ReviewState,
   type TeamRow,
   type TodayGroup,
   type TodayRow,
 } from '@workplace/core/attendance';
 import {SECOND, type DateRange} from '@workplace/core/time';
+import {queryClient} from './api/cache';
+import {call} from './api/client';
 import {fetchAll, usePages, useReply, write, type Pages, type QueryOptions} from './api/queries';
 
 /** A punch tells only its own maker, so a live view has to ask again. */
@@ -36,8 +39,29 @@ export const useTrend = ({
 }: DateRange): UseQueryResult<ReplyOf<typeof statisticsApi.trend>> =>
   useReply('attendance', statisticsApi.trend, {query: {from, to}});
 
-export const useFlagged = ({from, to}: DateRange, flag?: ReviewFlag): Pages<FlaggedPunch> =>
-  usePages('attendance', statisticsApi.flagged, {query: {from, to, flag}});
+export interface FlagFilter {
+  review: ReviewState;
+  flag?: ReviewFlag;
+}
+
+export const useFlagged = ({from, to}: DateRange, filter: FlagFilter): Pages<FlaggedPunch> =>
+  usePages('attendance', statisticsApi.flagged, {query: {from, to, ...filter}});
+
+/** The punches leave their list at once. No figure moves, so only these lists are read again. */
+export async function setReviewed(punchIds: string[], reviewed: boolean): Promise<void> {
+  await call(statisticsApi.review, {body: {punchIds, reviewed}});
+  const lists = {queryKey: ['attendance', statisticsApi.flagged.path]};
+  const moved = new Set(punchIds);
+  const rest = (page: Page<FlaggedPunch>): Page<FlaggedPunch> => ({
+    ...page,
+    items: page.items.filter(punch => !moved.has(punch.id)),
+  });
+  queryClient.setQueriesData<InfiniteData<Page<FlaggedPunch>>>(
+    lists,
+    data => data && {...data, pages: data.pages.map(rest)},
+  );
+  queryClient.invalidateQueries(lists);
+}
 
 /** Polled too: a request sent to another approver tells the admin nothing. */
 export const useMonthStatus = (month: string, watching: boolean): UseQueryResult<MonthStatus> =>

@@ -6,6 +6,7 @@ import {
   type RuleDetail,
   type RulePreset,
 } from '@workplace/core/attendance';
+import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Chip} from 'components/Chip';
 import {Row} from 'components/Row';
@@ -32,7 +33,9 @@ function RuleRow({rule}: {rule: RuleDetail}): ReactNode {
       detail={summaryOf(version)}
       date={next && t(coming, {date: formatDay(next.effectiveFrom)})}
       trailing={
-        rule.isDefault ? (
+        rule.retired ? (
+          <Chip icon="archive-outline" label={t('rules.list.retired')} />
+        ) : rule.isDefault ? (
           <Chip tone="info" label={t('rules.default')} />
         ) : (
           <Chip label={t('rules.people', {count})} />
@@ -48,7 +51,9 @@ export function RuleList(): ReactNode {
   const screens = useScreens();
   const query = useRules();
   const [adding, setAdding] = useState(false);
-  const rules = query.data?.items;
+  const [withRetired, setWithRetired] = useState(false);
+  const rules = query.data?.items.filter(rule => !rule.retired);
+  const retired = query.data?.items.filter(rule => rule.retired) ?? [];
   const hasDefault = Boolean(rules?.some(rule => rule.isDefault));
   const start = (preset: RulePreset): void => {
     setAdding(false);
@@ -77,6 +82,20 @@ export function RuleList(): ReactNode {
             </Card>
           )}
           {hasDefault && <Text ink="muted">{t('rules.list.hint')}</Text>}
+          {retired.length > 0 &&
+            (withRetired ? (
+              <Card flush>
+                {retired.map(rule => (
+                  <RuleRow key={rule.id} rule={rule} />
+                ))}
+              </Card>
+            ) : (
+              <Button
+                kind="plain"
+                label={t('rules.list.showRetired', {count: retired.length})}
+                onPress={() => setWithRetired(true)}
+              />
+            ))}
           {adding && (
             <Sheet title={t('rules.list.startFrom')} onClose={() => setAdding(false)}>
               <PresetRows onPick={start} />

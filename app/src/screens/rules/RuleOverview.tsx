@@ -12,9 +12,12 @@ import {Row} from 'components/Row';
 import {Screen} from 'layouts/Screen';
 import {formatDay} from 'lib/format';
 import {useScreens, type ScreenProps} from 'lib/navigation';
+import {useAction} from 'lib/useAction';
+import {restoreRule} from 'services/rules';
 import {calendarOf} from './calendar/entries';
 import {Followers} from './components/Followers';
 import {History} from './components/History';
+import {Removal} from './components/Removal';
 import {WithRule, type RuleProps} from './components/WithRule';
 import {ASPECTS, aspectsOf, todayFor, versionOn} from './words';
 
@@ -27,16 +30,22 @@ function Overview({rule, rules, query}: RuleProps): ReactNode {
   const aspects = aspectsOf(version);
   const sites = sitesOf(version);
   const upcoming = calendarOf(rule, rules).find(entry => entry.date >= today);
+  const restore = useAction(() => restoreRule(rule.id));
   return (
     <Screen
       title={version.name}
       query={query}
       footer={
-        <Button
-          label={t('rules.change')}
-          onPress={() => screens.navigate('ChangeRule', {ruleId: rule.id})}
-        />
+        rule.retired ? (
+          <Button label={t('rules.removal.restore')} busy={restore.busy} onPress={restore.run} />
+        ) : (
+          <Button
+            label={t('rules.change')}
+            onPress={() => screens.navigate('ChangeRule', {ruleId: rule.id})}
+          />
+        )
       }>
+      {rule.retired && <Notice icon="archive-outline" text={t('rules.removal.isRetired')} />}
       {next && (
         <Notice
           icon="calendar-arrow-right"
@@ -69,8 +78,9 @@ function Overview({rule, rules, query}: RuleProps): ReactNode {
         ))}
         {sites.length > 0 && <PlaceMap sites={sites} />}
       </Card>
-      <Followers rule={rule} />
+      {!rule.retired && <Followers rule={rule} />}
       <History rule={rule} />
+      {!rule.isDefault && !rule.retired && <Removal rule={rule} />}
     </Screen>
   );
 }

@@ -1,13 +1,14 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ReviewFlag} from '@workplace/core/attendance';
+import {month as monthSchema} from '@workplace/core';
 import {addMonths, monthOf, monthRange} from '@workplace/core/time';
 import {Tabs} from 'components/Tabs';
 import type {FrameProps} from 'layouts/Frame';
 import type {ScreenProps} from 'lib/navigation';
+import type {FlagFilter} from 'services/statistics';
 import {useMe} from 'store';
 import {AttendanceExport} from './components/AttendanceExport';
-import {periodAround, useToday} from './period';
+import {periodOf, useLinkedRange, useToday} from './period';
 import {UNARRANGED} from './team/arrangement';
 import {ClosingTab} from './team/ClosingTab';
 import {FlaggedTab} from './team/FlaggedTab';
@@ -19,15 +20,15 @@ import {TrendTab} from './team/TrendTab';
 const TABS = ['today', 'table', 'trend', 'flagged', 'closing'] as const;
 type Tab = (typeof TABS)[number];
 
-/** The period and filters are kept here, so that they outlast a change of tab. */
+/** The tab and its period live in the link. The filters are kept here, to outlast a change of tab. */
 export function Team({navigation, route}: ScreenProps<'Team'>): ReactNode {
   const {t} = useTranslation();
   const isAdmin = useMe().role === 'admin';
   const today = useToday();
-  const [period, setPeriod] = useState(() => periodAround('month', today));
+  const period = periodOf(useLinkedRange(route.params));
+  const month = monthSchema.safeParse(route.params?.month).data ?? addMonths(monthOf(today), -1);
   const [arrangement, setArrangement] = useState(UNARRANGED);
-  const [flag, setFlag] = useState<ReviewFlag>();
-  const [month, setMonth] = useState(() => addMonths(monthOf(today), -1));
+  const [filter, setFilter] = useState<FlagFilter>({review: 'open'});
   const [exporting, setExporting] = useState(false);
 
   const tabs = TABS.filter(one => isAdmin || one !== 'closing');
@@ -53,12 +54,11 @@ export function Team({navigation, route}: ScreenProps<'Team'>): ReactNode {
   const overPeriod = {
     frame,
     range: period,
-    periodBar: <PeriodBar period={period} onChange={setPeriod} />,
+    periodBar: (
+      <PeriodBar period={period} onChange={({from, to}) => navigation.setParams({from, to})} />
+    ),
   };
-  const reviewMonth = (on: Tab): void => {
-    setPeriod({unit: 'month', ...monthRange(month)});
-    setTab(on);
-  };
+  const reviewMonth = (on: Tab): void => navigation.setParams({tab: on, ...monthRange(month)});
 
   return (
     <>
@@ -67,19 +67,19 @@ export function Team({navigation, route}: ScreenProps<'Team'>): ReactNode {
         <TableTab {...overPeriod} arrangement={arrangement} onArrange={setArrangement} />
       )}
       {tab === 'trend' && <TrendTab {...overPeriod} />}
-      {tab === 'flagged' && <FlaggedTab {...overPeriod} flag={flag} onFlag={setFlag} />}
+      {tab === 'flagged' && <FlaggedTab {...overPeriod} filter={filter} onFilter={setFilter} />}
       {tab === 'closing' && (
         <ClosingTab
           frame={frame}
           month={month}
-          onMonth={setMonth}
+          onMonth={chosen => navigation.setParams({month: chosen})}
           onExport={() => setExporting(true)}
           onReview={figure => {
             setArrangement({...UNARRANGED, only: figure, sortBy: figure, descending: true});
             reviewMonth('table');
           }}
-          onReviewHeld={() => {
-            setFlag('afterClose');
+          onReviewFlagged={flag => {
+            setFilter({review: 'open', flag});
             reviewMonth('flagged');
           }}
         />

@@ -19,18 +19,16 @@ export interface Period extends DateRange {
   unit: (typeof PERIOD_UNITS)[number];
 }
 
-export const periodAround = (unit: 'week' | 'month', date: string): Period => ({
-  unit,
-  ...(unit === 'week' ? weekRange(date) : monthRange(monthOf(date))),
-});
+export const periodAround = (unit: 'week' | 'month', date: string): DateRange =>
+  unit === 'week' ? weekRange(date) : monthRange(monthOf(date));
 
 /** The period of the same length just before or after. */
-export function stepPeriod({unit, from, to}: Period, step: -1 | 1): Period {
-  if (unit === 'month') {
-    return {unit, ...monthRange(addMonths(monthOf(from), step))};
+export function stepPeriod({from, to}: DateRange, step: -1 | 1): DateRange {
+  if (isWholeMonth({from, to})) {
+    return monthRange(addMonths(monthOf(from), step));
   }
   const days = step * (daysBetween(from, to) + 1);
-  return {unit, from: addDays(from, days), to: addDays(to, days)};
+  return {from: addDays(from, days), to: addDays(to, days)};
 }
 
 /** Today where the range holds it, else the range's first date. */
@@ -40,6 +38,13 @@ export const focusOf = ({from, to}: DateRange, today: string): string =>
 export function isWholeMonth({from, to}: DateRange): boolean {
   const month = monthRange(monthOf(from));
   return month.from === from && month.to === to;
+}
+
+/** A range's unit follows from its dates, so that a link need only name those. */
+export function periodOf({from, to}: DateRange): Period {
+  const week = weekRange(from);
+  const isWeek = week.from === from && week.to === to;
+  return {unit: isWholeMonth({from, to}) ? 'month' : isWeek ? 'week' : 'range', from, to};
 }
 
 export const formatRange = (range: DateRange): string =>

@@ -1,19 +1,25 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  inForce,
   stateOfVersion,
   type RuleDetail,
   type RuleVersion,
   type VersionState,
 } from '@workplace/core/attendance';
+import {addDays} from '@workplace/core/time';
+import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Chip} from 'components/Chip';
+import {ConfirmSheet} from 'components/ConfirmSheet';
 import {IconButton} from 'components/IconButton';
 import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {formatDay, formatMoment} from 'lib/format';
 import {useScreens} from 'lib/navigation';
+import {showToast} from 'lib/toast';
+import {withdrawVersion} from 'services/rules';
 import type {Tone} from 'theme';
 import {useNames} from '../useNames';
 import {changesBetween, memberChanges, summaryOf, todayFor} from '../words';
@@ -28,14 +34,16 @@ const TONES: Record<VersionState, Tone> = {
 interface Props {
   rule: RuleDetail;
   version: RuleVersion;
-  previous: RuleVersion | undefined;
 }
 
-function VersionRow({rule, version, previous}: Props): ReactNode {
+function VersionRow({rule, version}: Props): ReactNode {
   const {t} = useTranslation();
   const screens = useScreens();
   const namesOf = useNames();
+  const [withdrawing, setWithdrawing] = useState(false);
   const state = stateOfVersion(rule.versions, version, todayFor(rule));
+  // What it changes is measured against the settings of the day before.
+  const previous = inForce(rule.versions, addDays(version.effectiveFrom, -1));
   const moved = (joins: boolean): string[] =>
     namesOf(
       rule.moves
@@ -46,6 +54,9 @@ function VersionRow({rule, version, previous}: Props): ReactNode {
     ...(previous ? changesBetween(previous, version) : [summaryOf(version)]),
     ...memberChanges(moved(true), moved(false)),
   ];
+  const changes = (lines.length > 0 ? lines : [t('rules.history.same')]).map(line => (
+    <Text key={line}>{line}</Text>
+  ));
   const date = formatDay(version.effectiveFrom);
   return (
     <Row
@@ -62,15 +73,37 @@ function VersionRow({rule, version, previous}: Props): ReactNode {
       <Stack row>
         <Chip tone={TONES[state]} label={t(`rules.history.states.${state}`)} />
       </Stack>
-      {(lines.length > 0 ? lines : [t('rules.history.same')]).map(line => (
-        <Text key={line}>{line}</Text>
-      ))}
+      {changes}
       <Text size="small" ink="muted">
         {t('rules.history.saved', {
           name: rule.authors.find(author => author.id === version.createdBy)?.name,
           at: formatMoment(version.createdAt, rule.timeZone),
         })}
       </Text>
+      {state === 'scheduled' && previous && (
+        <Stack row>
+          <Button
+            danger
+            kind="outlined"
+            label={t('rules.history.withdraw')}
+            onPress={() => setWithdrawing(true)}
+          />
+        </Stack>
+      )}
+      {withdrawing && (
+        <ConfirmSheet
+          danger
+          title={t('rules.history.withdrawTitle', {date})}
+          message={t('rules.history.withdrawHint')}
+          confirmLabel={t('rules.history.withdraw')}
+          onConfirm={async () => {
+            await withdrawVersion(rule.id, version.id);
+            showToast(t('rules.history.withdrawn', {date}));
+          }}
+          onClose={() => setWithdrawing(false)}>
+          {changes}
+        </ConfirmSheet>
+      )}
     </Row>
   );
 }
@@ -81,9 +114,7 @@ export function History({rule}: {rule: RuleDetail}): ReactNode {
   return (
     <Card flush title={t('rules.history.title')}>
       {rule.versions
-        .map((version, index, all) => (
-          <VersionRow key={version.id} rule={rule} version={version} previous={all[index - 1]} />
-        ))
+        .map(version => <VersionRow key={version.id} rule={rule} version={version} />)
         .reverse()}
     </Card>
   );

@@ -10,7 +10,8 @@ declare module 'lib/navigation' {
   interface ScreenParams {
     MyAttendance: undefined;
     FigureDays: DateRange & {userId: string; figure: Figure};
-    Team: {tab?: string} | undefined;
+    /** `month` is the one being closed. */
+    Team: (Partial<DateRange> & {tab?: string; month?: string}) | undefined;
     MemberAttendance: {userId: string; month?: string};
     MemberTotals: DateRange & {userId: string};
   }

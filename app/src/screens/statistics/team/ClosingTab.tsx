@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {reasonSchema, type Figure} from '@workplace/core/attendance';
+import {reasonSchema, type Figure, type ReviewFlag} from '@workplace/core/attendance';
 import {addMonths} from '@workplace/core/time';
 import {Awaiting} from 'components/Awaiting';
 import {Button} from 'components/Button';
@@ -55,7 +55,7 @@ interface Props {
   onMonth(month: string): void;
   onExport(): void;
   onReview(figure: Figure): void;
-  onReviewHeld(): void;
+  onReviewFlagged(flag?: ReviewFlag): void;
 }
 
 export function ClosingTab({
@@ -64,7 +64,7 @@ export function ClosingTab({
   onMonth,
   onExport,
   onReview,
-  onReviewHeld,
+  onReviewFlagged,
 }: Props): ReactNode {
   const {t} = useTranslation();
   const query = useMonthStatus(month, useIsFocused());
@@ -100,11 +100,14 @@ export function ClosingTab({
             <Notice
               tone="warn"
               text={t('statistics.closing.held', {count: status.heldPunches})}
-              action={{label: t('statistics.closing.seeHeld'), onPress: onReviewHeld}}
+              action={{
+                label: t('statistics.closing.seeHeld'),
+                onPress: () => onReviewFlagged('afterClose'),
+              }}
             />
           )}
           <PendingCard status={status} />
-          <ReviewCard status={status} onReview={onReview} />
+          <ReviewCard status={status} onReview={onReview} onReviewFlagged={onReviewFlagged} />
           <HistoryCard status={status} />
         </>
       ) : (

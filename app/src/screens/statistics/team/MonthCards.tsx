@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Figure, MonthStatus} from '@workplace/core/attendance';
+import {monthRange} from '@workplace/core/time';
 import {Avatar} from 'components/Avatar';
 import {Card} from 'components/Card';
 import {Chip} from 'components/Chip';
@@ -10,6 +11,7 @@ import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {formatMoment} from 'lib/format';
 import {useScreens} from 'lib/navigation';
+import {useFlagged} from 'services/statistics';
 import {useZone} from 'store';
 import {colors} from 'theme';
 
@@ -33,7 +35,9 @@ function Condition({met, text}: {met: boolean; text: string}): ReactNode {
 
 export function StateCard({status}: Props): ReactNode {
   const {t} = useTranslation();
-  const {closed, over, pending} = status;
+  const zone = useZone();
+  const {closed, over, pending, endsAt} = status;
+  const waitsFor = Date.parse(endsAt) > Date.now() ? 'endsAt' : 'stillIn';
   const count = pending.length;
   return (
     <Card
@@ -50,7 +54,12 @@ export function StateCard({status}: Props): ReactNode {
       ) : (
         <>
           <Text>{t(`statistics.closing.${isReady(status) ? 'ready' : 'notReady'}`)}</Text>
-          <Condition met={over} text={t(`statistics.closing.${over ? 'over' : 'notOver'}`)} />
+          <Condition
+            met={over}
+            text={t(`statistics.closing.${over ? 'over' : waitsFor}`, {
+              at: formatMoment(endsAt, zone),
+            })}
+          />
           <Condition
             met={count === 0}
             text={
@@ -90,29 +99,33 @@ export function PendingCard({status: {pending}}: Props): ReactNode {
   );
 }
 
-export function ReviewCard({
-  status,
-  onReview,
-}: Props & {onReview(figure: Figure): void}): ReactNode {
+interface ReviewProps extends Props {
+  onReview(figure: Figure): void;
+  onReviewFlagged(): void;
+}
+
+export function ReviewCard({status, onReview, onReviewFlagged}: ReviewProps): ReactNode {
   const {t} = useTranslation();
+  const {items: flagged = [], query} = useFlagged(monthRange(status.month), {review: 'open'});
   const rows = (
     [
-      ['missingCount', 'missing'],
-      ['absentDays', 'absent'],
+      ['missing', status.missingCount, () => onReview('missingCount')],
+      ['absent', status.absentDays, () => onReview('absentDays')],
+      [query.hasNextPage ? 'manyFlagged' : 'flagged', flagged.length, () => onReviewFlagged()],
     ] as const
-  ).filter(([figure]) => status[figure] > 0);
+  ).filter(([, count]) => count > 0);
   return (
     !status.closed &&
     rows.length > 0 && (
       <Card flush title={t('statistics.closing.review')}>
-        {rows.map(([figure, words]) => (
+        {rows.map(([words, count, onPress]) => (
           <Row
-            key={figure}
+            key={words}
             bold={false}
-            title={t(`statistics.closing.${words}`, {count: status[figure]})}
+            title={t(`statistics.closing.${words}`, {count})}
             detail={t('statistics.closing.reviewHint')}
             trailing={<Icon name="chevron-right" />}
-            onPress={() => onReview(figure)}
+            onPress={onPress}
           />
         ))}
       </Card>

@@ -31,7 +31,7 @@ export interface PeriodTabProps {
 
 interface Props {
   period: Period;
-  onChange(period: Period): void;
+  onChange(range: DateRange): void;
 }
 
 function RangeSheet({period, onChange, onClose}: Props & {onClose(): void}): ReactNode {
@@ -40,7 +40,7 @@ function RangeSheet({period, onChange, onClose}: Props & {onClose(): void}): Rea
     initial: {from: period.from, to: period.to},
     async onSubmit(range) {
       onClose();
-      onChange({unit: 'range', ...range});
+      onChange(range);
     },
   });
   return (

@@ -32,6 +32,8 @@ const OCCASIONAL: Figure[] = ['annualLeaveMin', 'sickLeaveMin', 'unpaidLeaveMin'
 const FIRST: Figure[] = [
   'dueDays',
   'attendedDays',
+  'absentDays',
+  'missingCount',
   'expectedMin',
   'workedMin',
   'overtimeMin',
