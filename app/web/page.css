@@ -22,3 +22,15 @@ body,
 textarea {
   field-sizing: content;
 }
+
+/*
+ * React Navigation hides the screens behind with `display: none`. A list there measures its rows as
+ * 0 high, so it draws them all and fetches every page. Hidden this way, they keep their sizes.
+ */
+@supports (content-visibility: hidden) {
+  div[style*='display: none']:has(> [aria-hidden='true']) {
+    display: flex !important;
+    content-visibility: hidden;
+    pointer-events: none !important;
+  }
+}
