@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import type {Member} from '@workplace/core/companies';
 import {messageOf} from 'lib/failure';
 import {useMembers} from 'services/members';
@@ -12,17 +12,17 @@ interface Among {
   among?(member: Member): boolean;
 }
 
-export function useMemberOptions(among: Among['among'] = () => true): {
+export function useMemberOptions(among?: Among['among']): {
   options: ListOption<string>[];
   fault?: string;
 } {
   const {data, error} = useMembers();
-  const options = (data ?? []).filter(among).map(member => ({
+  const options = useMemo(() => (data ?? []).filter(among ?? Boolean).map(member => ({
     value: member.userId,
     label: member.name,
     detail: member.email,
     leading: <Avatar {...member} />,
-  }));
+  })), [data, among]);
   return {options, fault: error && !data ? messageOf(error) : undefined};
 }
 

@@ -1,4 +1,4 @@
-import {Fragment, useState, type ReactElement, type ReactNode} from 'react';
+import {Fragment, useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
@@ -41,8 +41,14 @@ export function OptionSheet<Value>({
   const {t} = useTranslation();
   const [search, setSearch] = useState('');
   const wanted = search.trim().toLowerCase();
-  const matches = options.filter(({label, detail}) =>
-    `${label} ${detail ?? ''}`.toLowerCase().includes(wanted),
+  // Those chosen earlier come first, or they would be lost among thousands. Rows stay put meanwhile.
+  const [earlier] = useState(() => new Set(several ? chosen : []));
+  const matches = useMemo(
+    () =>
+      options
+        .filter(({label, detail}) => `${label} ${detail ?? ''}`.toLowerCase().includes(wanted))
+        .sort((a, b) => Number(earlier.has(b.value)) - Number(earlier.has(a.value))),
+    [options, wanted, earlier],
   );
   const long = options.length >= SEARCH_FROM;
   const rowOf = (item: ListOption<Value>): ReactElement => (

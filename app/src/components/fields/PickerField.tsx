@@ -23,9 +23,8 @@ function Picker<Value>({
   ...frame
 }: PickerProps<Value>): ReactNode {
   const [open, setOpen] = useState(false);
-  const labels = options
-    .filter(option => chosen.includes(option.value))
-    .map(option => option.label);
+  const picked = new Set(chosen);
+  const labels = options.filter(option => picked.has(option.value)).map(option => option.label);
   return (
     <FieldFrame {...frame}>
       <Opener
