@@ -143,6 +143,8 @@ test('an admin goes from a figure to its day, closes the month and receives the 
   await desk.tap('Back');
   await desk.tap('Back');
   await desk.tap('Trend');
+  await desk.page.reload();
+  await desk.see('June 2026');
   await desk.see('On-time rate');
   await inspect(desk, 'trend-wide');
 
@@ -155,6 +157,9 @@ test('an admin goes from a figure to its day, closes the month and receives the 
   await desk.see('2 people, Missing punches');
   await decide(admin, request);
   await desk.tap('Closing');
+  await desk.tap('Next');
+  await desk.see(/It ends: Sat 1 Aug 01:30/);
+  await desk.tap('Previous');
   await desk.tap('Close June 2026');
   await desk.tap('Close month');
   await desk.see('Closed by Maya Ortiz');
@@ -250,9 +255,26 @@ test('an admin on a phone sees who is missing, live, and searches, filters and r
     .first()
     .waitFor();
   await inspect(phone, 'flagged');
-  await phone.tap('Mocked position');
+  await phone.pick('Flag', 'Mocked position');
   await phone.tap(/Bo Chen.*Mocked position/);
   await phone.see(/09:22:0\d/);
+  await phone.tap('Back');
+  await phone.tap('Mark reviewed');
+  await phone.see('No punches to review');
+  await phone.tap('Undo');
+  await phone.control(/Bo Chen.*Mocked position/).waitFor();
+  await phone.pick('Flag', 'Any flag');
+  await phone.tap(/^Mark these \d+ as reviewed/);
+  await phone.see('No punches to review');
+  await phone.tap('Reviewed');
+  await phone.see(/Reviewed by Maya Ortiz/);
+  await inspect(phone, 'reviewed');
+
+  // A list behind the open screen keeps its size, or it would draw every row that it has.
+  const row = await phone.control(/Mocked position/).elementHandle();
+  await row.click();
+  await phone.see(/09:22:0\d/);
+  expect(await row.evaluate(element => element.clientHeight)).toBeGreaterThan(0);
 });
 
 test('a superior reads their reports in Chinese on a small phone, and cannot close', async () => {

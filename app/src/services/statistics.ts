@@ -10,13 +10,22 @@ import {
   type TodayGroup,
   type TodayRow,
 } from '@workplace/core/attendance';
-import {SECOND, type DateRange} from '@workplace/core/time';
+import {MINUTE, SECOND, type DateRange} from '@workplace/core/time';
 import {queryClient} from './api/cache';
 import {call} from './api/client';
 import {fetchAll, usePages, useReply, write, type Pages, type QueryOptions} from './api/queries';
 
 /** A punch tells only its own maker, so a live view has to ask again. */
-const live = (watching: boolean): QueryOptions => (watching ? {refetchInterval: 20 * SECOND} : {});
+const live = (watching: boolean): QueryOptions => ({
+  enabled: watching,
+  refetchInterval: 20 * SECOND,
+});
+
+/** These cover the whole company, so a change made on another screen is only read on coming back. */
+const whileWatched = (watching: boolean): {enabled: boolean; staleTime: number} => ({
+  enabled: watching,
+  staleTime: MINUTE,
+});
 
 export const useTodayCounts = (
   watching: boolean,
@@ -27,17 +36,18 @@ export const useTodayPeople = (group: TodayGroup, watching: boolean): Pages<Toda
   usePages('attendance', statisticsApi.todayPeople, {params: {group}, query: {}}, live(watching));
 
 /** The whole table, so that searching and sorting need no server. */
-export const useTeamRows = ({from, to}: DateRange): UseQueryResult<TeamRow[]> =>
+export const useTeamRows = ({from, to}: DateRange, watching: boolean): UseQueryResult<TeamRow[]> =>
   useQuery({
     queryKey: ['attendance', 'team', from, to],
     queryFn: () => fetchAll(statisticsApi.team, {query: {from, to}}),
+    ...whileWatched(watching),
   });
 
-export const useTrend = ({
-  from,
-  to,
-}: DateRange): UseQueryResult<ReplyOf<typeof statisticsApi.trend>> =>
-  useReply('attendance', statisticsApi.trend, {query: {from, to}});
+export const useTrend = (
+  {from, to}: DateRange,
+  watching: boolean,
+): UseQueryResult<ReplyOf<typeof statisticsApi.trend>> =>
+  useReply('attendance', statisticsApi.trend, {query: {from, to}}, whileWatched(watching));
 
 export interface FlagFilter {
   review: ReviewState;

@@ -17,12 +17,16 @@ export function useMemberOptions(among?: Among['among']): {
   fault?: string;
 } {
   const {data, error} = useMembers();
-  const options = useMemo(() => (data ?? []).filter(among ?? Boolean).map(member => ({
-    value: member.userId,
-    label: member.name,
-    detail: member.email,
-    leading: <Avatar {...member} />,
-  })), [data, among]);
+  const options = useMemo(
+    () =>
+      (data ?? []).filter(among ?? Boolean).map(member => ({
+        value: member.userId,
+        label: member.name,
+        detail: member.email,
+        leading: <Avatar {...member} />,
+      })),
+    [data, among],
+  );
   return {options, fault: error && !data ? messageOf(error) : undefined};
 }
 

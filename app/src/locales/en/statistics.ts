@@ -84,7 +84,7 @@ export const statistics = {
     asOf_other: '{{count}} people, as of {{time}}',
     dueAt: 'Due at {{time}}',
     inAt: 'In at {{time}}',
-    outAt: 'out at {{time}}',
+    outAt: 'Out at {{time}}',
     lateBy: '{{duration}} late',
   },
   table: {

@@ -19,14 +19,20 @@ import {WeekCard} from './components/WeekCard';
 import {nameIn} from './figures';
 import {focusOf, useToday} from './period';
 
-function MonthOfPerson({userId, firstMonth}: {userId: string; firstMonth?: string}): ReactNode {
+interface Props {
+  userId: string;
+  /** The month that the link names. */
+  linked: string | undefined;
+  onMonth(month: string): void;
+}
+
+function MonthOfPerson({userId, linked, onMonth}: Props): ReactNode {
   const {t} = useTranslation();
   const screens = useScreens();
   const isOwn = useMe().id === userId;
   const today = useToday();
-  const [chosen, setChosen] = useState(firstMonth);
   const [exporting, setExporting] = useState(false);
-  const month = chosen ?? monthOf(today);
+  const month = monthSchema.safeParse(linked).data ?? monthOf(today);
   const range = monthRange(month);
   const {data, query} = useDays(userId, range);
   const openDay = (date: string): void => screens.push('Day', isOwn ? {date} : {date, userId});
@@ -41,10 +47,7 @@ function MonthOfPerson({userId, firstMonth}: {userId: string; firstMonth?: strin
           onPress: () => setExporting(true),
         },
       ]}>
-      <PeriodSwitcher
-        label={formatMonth(month)}
-        onStep={step => setChosen(addMonths(month, step))}
-      />
+      <PeriodSwitcher label={formatMonth(month)} onStep={step => onMonth(addMonths(month, step))} />
       {data ? (
         <>
           <CalendarCard month={month} days={data.days} onOpen={openDay} />
@@ -66,12 +69,28 @@ function MonthOfPerson({userId, firstMonth}: {userId: string; firstMonth?: strin
   );
 }
 
-export function MyAttendance(): ReactNode {
-  return <MonthOfPerson userId={useMe().id} />;
+export function MyAttendance({
+  route: {params},
+  navigation,
+}: ScreenProps<'MyAttendance'>): ReactNode {
+  return (
+    <MonthOfPerson
+      userId={useMe().id}
+      linked={params?.month}
+      onMonth={month => navigation.setParams({month})}
+    />
+  );
 }
 
-export function MemberAttendance({route: {params}}: ScreenProps<'MemberAttendance'>): ReactNode {
+export function MemberAttendance({
+  route: {params},
+  navigation,
+}: ScreenProps<'MemberAttendance'>): ReactNode {
   return (
-    <MonthOfPerson userId={params.userId} firstMonth={monthSchema.safeParse(params.month).data} />
+    <MonthOfPerson
+      userId={params.userId}
+      linked={params.month}
+      onMonth={month => navigation.setParams({month})}
+    />
   );
 }

@@ -36,6 +36,7 @@ const member = {userId: id, name: z.string(), avatarUrl: z.string().nullable()};
 
 export const teamRowSchema = z.object({
   ...member,
+  email: z.string(),
   /** No longer a member. */
   left: z.boolean(),
   /** The rules that the person followed in the range. */

@@ -19,8 +19,8 @@ export async function readTable(
     for await (const batch of summariesOf(context, policy, people, range)) {
       for (const {person, summary} of batch) {
         const {left, rules, totals} = summary;
-        const {id: userId, name, avatarUrl} = person;
-        items.push({userId, name, avatarUrl, left, rules, totals});
+        const {id: userId, name, email, avatarUrl} = person;
+        items.push({userId, name, email, avatarUrl, left, rules, totals});
       }
     }
     return {items, nextCursor};

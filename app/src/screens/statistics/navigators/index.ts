@@ -8,7 +8,7 @@ import {Team} from '../Team';
 
 declare module 'lib/navigation' {
   interface ScreenParams {
-    MyAttendance: undefined;
+    MyAttendance: {month?: string} | undefined;
     FigureDays: DateRange & {userId: string; figure: Figure};
     /** `month` is the one being closed. */
     Team: (Partial<DateRange> & {tab?: string; month?: string}) | undefined;

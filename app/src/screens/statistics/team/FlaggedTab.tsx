@@ -59,7 +59,11 @@ function FlaggedRow({punch}: {punch: FlaggedPunch}): ReactNode {
       actions={
         isAdmin && (
           <View style={styles.action}>
-<Button kind="outlined" label={t(`statistics.flagged.${reviewed ? 'unmark' : 'mark'}`)} onPress={() => mark([punch], !reviewed)} />
+            <Button
+              kind="outlined"
+              label={t(`statistics.flagged.${reviewed ? 'unmark' : 'mark'}`)}
+              onPress={() => mark([punch], !reviewed)}
+            />
           </View>
         )
       }
@@ -94,7 +98,8 @@ interface Filtering {
 function Filters({filter, onFilter}: Filtering): ReactNode {
   const {t} = useTranslation();
   const [choosing, setChoosing] = useState(false);
-  const labelOf = (flag?: ReviewFlag): string => t(flag ? `punching.flags.${flag}` : 'statistics.flagged.all');
+  const labelOf = (flag?: ReviewFlag): string =>
+    t(flag ? `punching.flags.${flag}` : 'statistics.flagged.all');
   return (
     <Stack row style={styles.filters}>
       <Stack row role="radiogroup" aria-label={t('statistics.flagged.state')}>
@@ -108,7 +113,11 @@ function Filters({filter, onFilter}: Filtering): ReactNode {
         ))}
       </Stack>
       <Stack grow>
-        <Opener label={t('statistics.flagged.kind')} shown={labelOf(filter.flag)} onPress={() => setChoosing(true)} />
+        <Opener
+          label={t('statistics.flagged.kind')}
+          shown={labelOf(filter.flag)}
+          onPress={() => setChoosing(true)}
+        />
       </Stack>
       {choosing && (
         <OptionSheet

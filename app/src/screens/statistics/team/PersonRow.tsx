@@ -1,16 +1,17 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Figure, TeamRow} from '@workplace/core/attendance';
+import type {Figure} from '@workplace/core/attendance';
 import {Avatar} from 'components/Avatar';
 import {Chip} from 'components/Chip';
 import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
+import {Text} from 'components/Text';
 import {formatDuration} from 'lib/format';
 import {describeFigure, EXCEPTION_FIGURES, FIGURE_TONES} from '../figures';
-import type {Arrangement} from './arrangement';
+import type {Arrangement, SearchableRow} from './arrangement';
 
 interface Props {
-  row: TeamRow;
+  row: SearchableRow;
   arrangement: Arrangement;
   onPress(): void;
 }
@@ -37,6 +38,11 @@ export function PersonRow({row, arrangement: {sortBy, only}, onPress}: Props): R
       }
       leading={<Avatar name={row.name} avatarUrl={row.avatarUrl} />}
       onPress={onPress}>
+      {row.tellsApart && (
+        <Text size="small" ink="muted" numberOfLines={1}>
+          {row.tellsApart}
+        </Text>
+      )}
       <Stack row wrap gap={1}>
         {row.left && <Chip label={t('statistics.table.left')} />}
         {figures.map(figure => (

@@ -1,5 +1,6 @@
 import {useDeferredValue, useMemo, useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {FIGURE_NAMES, type Figure, type TeamRow} from '@workplace/core/attendance';
 import {monthOf} from '@workplace/core/time';
@@ -61,7 +62,7 @@ export function TableTab({
   const wide = useWide();
   const {arrangement, onArrange} = arranging;
   const [sheetOpen, setSheetOpen] = useState(false);
-  const query = useTeamRows(range);
+  const query = useTeamRows(range, useIsFocused());
   const {data} = query;
   const all = useMemo(() => data && byName(data, i18n.language), [data, i18n.language]);
   const settled = useDeferredValue(arrangement);

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {TODAY_GROUPS, type TodayGroup, type TodayRow} from '@workplace/core/attendance';
+import {dateAt} from '@workplace/core/time';
 import {Avatar} from 'components/Avatar';
 import {Card} from 'components/Card';
 import {Chip} from 'components/Chip';
@@ -11,7 +12,7 @@ import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import type {FrameProps} from 'layouts/Frame';
 import {ListScreen} from 'layouts/ListScreen';
-import {formatDuration, formatList, formatSeconds, formatTime} from 'lib/format';
+import {formatDay, formatDuration, formatSeconds, formatTime} from 'lib/format';
 import {useScreens} from 'lib/navigation';
 import {useTodayCounts, useTodayPeople} from 'services/statistics';
 import {useZone} from 'store';
@@ -31,6 +32,8 @@ function PersonToday({row}: {row: TodayRow}): ReactNode {
   const {t} = useTranslation();
   const screens = useScreens();
   const {userId, date, timeZone, expectedAt, firstAt, outAt, lateMin} = row;
+  // Someone on a night shift is still on yesterday's work date.
+  const day = date === dateAt(Date.now(), timeZone) ? [] : [formatDay(date)];
   const times = [
     firstAt &&
       firstAt !== outAt &&
@@ -47,7 +50,7 @@ function PersonToday({row}: {row: TodayRow}): ReactNode {
   return (
     <Row
       title={row.name}
-      date={formatList(times)}
+      date={[...day, ...times].join(' · ')}
       detail={timeZone === useZone() ? null : timeZone}
       leading={<Avatar name={row.name} avatarUrl={row.avatarUrl} />}
       onPress={() => screens.push('Day', {date, userId})}>

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {G} from 'react-native-svg';
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {VictoryAxis, VictoryBar, VictoryLine, VictoryScatter} from 'victory-native';
 import {onTimeRate, type TrendPoint} from '@workplace/core/attendance';
@@ -165,7 +166,7 @@ function DayByDay({points}: Points): ReactNode {
 
 export function TrendTab({frame, range, periodBar}: PeriodTabProps): ReactNode {
   const {t} = useTranslation();
-  const query = useTrend(range);
+  const query = useTrend(range, useIsFocused());
   const points = query.data?.points;
   return (
     <Screen {...frame} query={query}>

@@ -9,13 +9,13 @@ import {Text} from 'components/Text';
 import {colors, space} from 'theme';
 import {FIGURE_TONES, figureLabel, formatHours} from '../figures';
 import type {Arranging} from './ArrangeSheet';
-import {sortedBy, type Column} from './arrangement';
+import {sortedBy, type Column, type SearchableRow} from './arrangement';
 
 const NAME_WIDTH = space(44);
 const FIGURE_WIDTH = space(18);
 
 interface Props extends Arranging {
-  rows: readonly TeamRow[];
+  rows: readonly SearchableRow[];
   figures: readonly Figure[];
   onPerson(userId: string): void;
   onFigure(userId: string, figure: Figure): void;
@@ -126,6 +126,11 @@ export function WideTable({rows, figures, onPerson, onFigure, ...arranging}: Pro
                   <Text bold numberOfLines={2}>
                     {row.name}
                   </Text>
+                  {row.tellsApart && (
+                    <Text size="small" ink="muted" numberOfLines={1}>
+                      {row.tellsApart}
+                    </Text>
+                  )}
                   {row.left && (
                     <Text size="small" ink="muted">
                       {t('statistics.table.left')}

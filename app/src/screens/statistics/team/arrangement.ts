@@ -30,26 +30,32 @@ const folded = (text: string): string =>
     .toLowerCase();
 
 export interface SearchableRow extends TeamRow {
-  foldedName: string;
+  /** The email address, for those who share their name with another row. */
+  tellsApart: string | null;
+  searched: string;
 }
 
 /** The slow part, done once for each reply: the order of names in the reader's language. */
 export function byName(rows: readonly TeamRow[], language: string): SearchableRow[] {
   const collator = new Intl.Collator(language);
-  return rows
-    .map(row => ({...row, foldedName: folded(row.name)}))
-    .sort((a, b) => collator.compare(a.name, b.name));
+  return [...rows]
+    .sort((a, b) => collator.compare(a.name, b.name))
+    .map((row, index, all) => {
+      const hasNamesake = all[index - 1]?.name === row.name || all[index + 1]?.name === row.name;
+      const tellsApart = hasNamesake ? row.email : null;
+      return {...row, tellsApart, searched: folded(`${row.name} ${tellsApart ?? ''}`)};
+    });
 }
 
 /** `rows` come from `byName`, so ties stay in the order of names. */
 export function arrange(
   rows: readonly SearchableRow[],
   {search, ruleId, only, sortBy, descending}: Arrangement,
-): TeamRow[] {
+): SearchableRow[] {
   const wanted = folded(search.trim());
   const kept = rows.filter(
     row =>
-      row.foldedName.includes(wanted) &&
+      row.searched.includes(wanted) &&
       (!ruleId || row.rules.some(rule => rule.id === ruleId)) &&
       (!only || row.totals[only] > 0),
   );
