@@ -21,9 +21,12 @@ export interface Context {
   areas: readonly Area[];
 }
 
-export interface Departure {
+export interface Arrival {
   companyId: string;
   userId: string;
+}
+
+export interface Departure extends Arrival {
   at: number;
 }
 
@@ -37,6 +40,8 @@ export interface Area {
   prepare?(context: Context): Promise<void>;
   /** Whether the actor may see the record that holds a file, for each kind of record. */
   mediaGuards?: Partial<Record<HolderKind, MediaGuard>>;
+  /** Runs in the transaction in which a membership has just begun, perhaps not for the first time. */
+  onArrival?(tx: Transaction, arrival: Arrival): Promise<void>;
   /** Runs in the transaction in which a membership has just ended. */
   onDeparture?(tx: Transaction, departure: Departure): Promise<void>;
   /** What waits for the actor now or falls due by `until`, worded in the actor's language. */

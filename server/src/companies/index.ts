@@ -69,7 +69,7 @@ export const companies: Area = {
           create: async id => {
             const row = {...body, id, inviteCode: newInviteCode(), createdBy: actor.userId};
             await tx.sql.insertInto('companies').values(row).execute();
-            await enrol(tx, id, actor.userId, 'admin');
+            await enrol(tx, areas, id, actor.userId, 'admin');
             return row;
           },
         }),
@@ -91,7 +91,7 @@ export const companies: Area = {
       }
       return db.write(async tx => {
         await keepApart(tx, email, invited.createdBy);
-        return showCompany(tx, invited.id, await enrol(tx, invited.id, userId, 'member'));
+        return showCompany(tx, invited.id, await enrol(tx, areas, invited.id, userId, 'member'));
       });
     });
 

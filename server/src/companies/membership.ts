@@ -22,6 +22,7 @@ export async function announceMembers(tx: Transaction, companyId: string): Promi
 /** Joining the company that one is already in changes nothing, so a lost reply can be retried. */
 export async function enrol(
   tx: Transaction,
+  areas: readonly Area[],
   companyId: string,
   userId: string,
   role: Role,
@@ -44,6 +45,9 @@ export async function enrol(
     .values({id: randomUUID(), companyId, userId, role, joinedAt: Date.now()})
     .execute();
   await announceMembers(tx, companyId);
+  for (const area of areas) {
+    await area.onArrival?.(tx, {companyId, userId});
+  }
   return role;
 }
 
