@@ -15,6 +15,7 @@ export const announcementSchema = z.object({
   body: z.string(),
   imageUrl: z.string().nullable(),
   postedAt: z.string(),
+  editedAt: z.string().nullable(),
   /** Whether the caller has yet to open it. Never true for its author. */
   unread: z.boolean(),
   /** For admins. Both count the audience: the current members other than the author. */
@@ -29,18 +30,19 @@ const detailSchema = announcementSchema.extend({
 });
 export type AnnouncementDetail = z.infer<typeof detailSchema>;
 
+const content = z.object({
+  title: requiredText(120),
+  body: requiredText(10_000),
+  imageUrl: mediaUrl.nullish(),
+});
+
 export const announcementsApi = routes({
   create: {
     method: 'POST',
     path: '/announcements',
     access: 'admin',
     summary: 'Post an announcement to the whole company',
-    body: z.object({
-      id: id.optional(),
-      title: requiredText(120),
-      body: requiredText(10_000),
-      imageUrl: mediaUrl.nullish(),
-    }),
+    body: content.extend({id: id.optional()}),
     reply: detailSchema,
   },
   list: {
@@ -65,6 +67,23 @@ export const announcementsApi = routes({
     summary: 'One announcement; for admins, with who has read it',
     params: byId,
     reply: detailSchema,
+  },
+  update: {
+    method: 'PUT',
+    path: '/announcements/:id',
+    access: 'admin',
+    summary: 'Replace its content. With `markUnread`, everyone is asked to read it again',
+    params: byId,
+    body: content.extend({markUnread: z.boolean().optional()}),
+    reply: detailSchema,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/announcements/:id',
+    access: 'admin',
+    summary: 'Delete an announcement with its image and its read marks',
+    params: byId,
+    reply: nothing,
   },
   markRead: {
     method: 'POST',

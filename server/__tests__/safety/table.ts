@@ -161,6 +161,8 @@ export function routeTable({ids, sent, files, company, inviteCode, ann, boss, ad
     ['GET /announcements/unread', ownCompany, ann],
     ['GET /announcements/:id', members, ann, on('announcement')],
     ['POST /announcements/:id/read', members, ann, on('announcement')],
+    ['PUT /announcements/:id', ownerOrAdmin, admin, on('announcement', {title: INTERNAL, body: INTERNAL})],
+    ['DELETE /announcements/:id', ownerOrAdmin, admin, on('announcement')],
 
     ['POST /objectives', takenMember, ann, again('objective')],
     ['GET /objectives', ownCompany, ann],
@@ -220,7 +222,7 @@ export const EVENT_TABLE = {
   'attendance.changed': true,
   'announcement.new': true,
   'objective.changed': true,
-  'announcement.changed': false,
+  'announcement.changed': true,
   'approval.changed': false,
   'customer.changed': false,
   'task.changed': false,

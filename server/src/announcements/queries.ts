@@ -1,9 +1,10 @@
-import type {SelectQueryBuilder} from 'kysely';
+import type {Expression, ExpressionBuilder, SelectQueryBuilder, SqlBool} from 'kysely';
 import type {Announcement, AnnouncementDetail} from '@workplace/core/announcements';
-import {toIso} from '@workplace/core/time';
+import {toIso, toIsoOrNull} from '@workplace/core/time';
 import type {Actor, MemberActor} from '../accounts/actor';
 import {peopleNamed} from '../accounts/users';
-import {memberIdsOf, membershipsIn} from '../companies/queries';
+import {membersAmong, membershipsIn} from '../companies/queries';
+import {countOf} from '../db/counting';
 import type {Reader} from '../db/database';
 import {found} from '../db/records';
 import type {Tables} from '../db/schema';
@@ -21,43 +22,35 @@ export const findAnnouncement = (
 ): Promise<AnnouncementRow | undefined> =>
   announcementsFor(reader, actor).selectAll().where('id', '=', id).executeTakeFirst();
 
+/** The condition that this person has read an announcement. */
+export const readBy =
+  (userId: string) =>
+  ({exists, selectFrom}: ExpressionBuilder<Tables, 'announcements'>): Expression<SqlBool> =>
+    exists(
+      selectFrom('announcementReads')
+        .select('userId')
+        .whereRef('announcementId', '=', 'announcements.id')
+        .where('userId', '=', userId),
+    );
+
 export const unreadBy = (reader: Reader, actor: Actor): From<'announcements'> =>
   announcementsFor(reader, actor)
     .where('authorId', '!=', actor.userId)
-    .where(({not, exists, selectFrom}) =>
-      not(
-        exists(
-          selectFrom('announcementReads')
-            .select('userId')
-            .whereRef('announcementId', '=', 'announcements.id')
-            .where('userId', '=', actor.userId),
-        ),
-      ),
-    );
-
-/** Someone who has left is no longer of the audience, so their reading stops counting. */
-const readsOf = (reader: Reader, companyId: string, ids: string[]): From<'announcementReads'> =>
-  reader.sql
-    .selectFrom('announcementReads')
-    .where('announcementId', 'in', ids)
-    .where('userId', 'in', membershipsIn(reader, companyId).select('userId'));
+    .where(row => row.not(readBy(actor.userId)(row)));
 
 type Tally = Pick<Announcement, 'readCount' | 'unreadCount'>;
 
 async function tallies(
   reader: Reader,
   companyId: string,
-  ids: string[],
+  authorIds: string[],
 ): Promise<(row: AnnouncementRow) => Tally> {
-  const members = new Set(await memberIdsOf(reader, companyId));
-  const counts = await readsOf(reader, companyId, ids)
-    .select(({fn}) => ['announcementId', fn.countAll<number>().as('count')])
-    .groupBy('announcementId')
-    .execute();
-  return ({id, authorId}) => {
-    const readCount = counts.find(one => one.announcementId === id)?.count ?? 0;
-    return {readCount, unreadCount: members.size - Number(members.has(authorId)) - readCount};
-  };
+  const members = await countOf(membershipsIn(reader, companyId));
+  const staying = await membersAmong(reader, companyId, authorIds);
+  return ({authorId, readCount}) => ({
+    readCount,
+    unreadCount: members - Number(staying.includes(authorId)) - readCount,
+  });
 }
 
 export async function showAnnouncements(
@@ -69,17 +62,16 @@ export async function showAnnouncements(
     return [];
   }
   const ids = rows.map(row => row.id);
-  const personOf = await peopleNamed(
-    reader,
-    rows.map(row => row.authorId),
-  );
+  const authorIds = [...new Set(rows.map(row => row.authorId))];
+  const personOf = await peopleNamed(reader, authorIds);
   const unread = await unreadBy(reader, actor).select('id').where('id', 'in', ids).execute();
-  const tallyOf = actor.role === 'admin' ? await tallies(reader, actor.companyId, ids) : undefined;
+  const tallyOf = actor.role === 'admin' ? await tallies(reader, actor.companyId, authorIds) : null;
   return rows.map(row => ({
     ...row,
-    ...tallyOf?.(row),
+    ...(tallyOf ? tallyOf(row) : {readCount: undefined}),
     author: personOf(row.authorId),
     postedAt: toIso(row.postedAt),
+    editedAt: toIsoOrNull(row.editedAt),
     unread: unread.some(({id}) => id === row.id),
   }));
 }
@@ -93,7 +85,12 @@ export async function showDetail(
   if (actor.role !== 'admin') {
     return announcement;
   }
-  const reads = await readsOf(reader, actor.companyId, [row.id]).selectAll().execute();
+  const reads = await reader.sql
+    .selectFrom('announcementReads')
+    .select(['userId', 'readAt'])
+    .where('announcementId', '=', row.id)
+    .where('userId', 'in', membershipsIn(reader, actor.companyId).select('userId'))
+    .execute();
   return {
     ...announcement,
     readBy: Object.fromEntries(reads.map(read => [read.userId, toIso(read.readAt)])),

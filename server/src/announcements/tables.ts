@@ -6,6 +6,9 @@ export interface AnnouncementRow {
   body: string;
   imageUrl: string | null;
   postedAt: number;
+  editedAt: number | null;
+  /** Its read marks by current members. Stored, since a page of them can have 250,000 marks. */
+  readCount: number;
 }
 
 export interface AnnouncementTables {

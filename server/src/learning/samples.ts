@@ -1,4 +1,6 @@
-// Written for this product. Both books are in the public domain.
+// Written for this product. Both books are in the public domain, and what is said of them follows
+// their Standard Ebooks editions: Smith's book I chapter 1 and book V chapter 1, and Franklin's
+// chapters 9 and 11. Installations keep their own copies, so a correction needs a migration too.
 import type {Language} from '@workplace/core';
 import type {Category, LearningContent, Track} from '@workplace/core/learning';
 
@@ -44,7 +46,7 @@ export const SAMPLES: readonly Sample[] = [
       title: 'The Wealth of Nations: the pin factory',
       summary: 'What Adam Smith’s opening example suggests about dividing work in a small team.',
       body: paragraphs(
-        'Adam Smith opens The Wealth of Nations (1776) in a workshop that makes pins. The workers each take a few steps of the job, and together make far more than they could apart.',
+        'Adam Smith opens The Wealth of Nations (1776) in a workshop that makes pins. Each worker takes one step of the job, or at most two or three, and together they make far more than they could apart.',
         'He gives three reasons: practice makes people skilful, no time is lost in passing from one task to another, and people who attend to one task find tools to ease it.',
         'The second is the easiest to borrow. Put calls with calls and paperwork with paperwork, and see how much of the day comes back.',
         'Later in the book Smith warns that a life spent on a few simple operations dulls the mind. Divide the work, but let people change places.',
@@ -54,7 +56,7 @@ export const SAMPLES: readonly Sample[] = [
       title: '《国富论》：制针工场',
       summary: '亚当·斯密开篇的例子，对小团队分工有何启发。',
       body: paragraphs(
-        '亚当·斯密的《国富论》（1776 年）从一间制针工场写起。工人各自负责几道工序，合起来的产量远高于各自单干。',
+        '亚当·斯密的《国富论》（1776 年）从一间制针工场写起。每个工人只负责一道工序，至多两三道，合起来的产量远高于各自单干。',
         '他给出三个原因：熟能生巧；省去了在不同工作之间切换的时间；专注于一件事的人会想出省力的工具。',
         '第二点最容易借鉴。把电话集中起来打，把文书集中起来做，看看一天能省出多少时间。',
         '斯密在书的后面也提醒：一生只做几种简单操作，会使人变得迟钝。工作要分，岗位也要轮换。',
@@ -90,7 +92,7 @@ export const SAMPLES: readonly Sample[] = [
       title: 'Delegating in three steps',
       summary: 'A takeaway from Franklin’s Autobiography, with an exercise and room for questions.',
       body: paragraphs(
-        'Franklin set up several of his workmen in printing houses of their own. He credits the good ending of most of these partnerships to settling, in writing and beforehand, what each side was to do.',
+        'Franklin set up several of his workmen in printing houses of their own. All of these partnerships ended on good terms, which he puts down largely to settling, in writing and beforehand, what each side was to do.',
         '1. Choose a task that you still do only because you always have.',
         '2. Write down the result that you expect, its date, and what the other person may decide alone.',
         '3. Agree on one check along the way, and keep out of it until then.',
@@ -101,7 +103,7 @@ export const SAMPLES: readonly Sample[] = [
       title: '学会授权：三个步骤',
       summary: '来自《富兰克林自传》的一条心得，附练习，欢迎提问。',
       body: paragraphs(
-        '富兰克林曾资助几位工人开办自己的印刷所。他认为这些合伙大多善始善终，是因为事先就把双方该做的事白纸黑字写清楚了。',
+        '富兰克林曾资助几位工人开办自己的印刷所。他认为这些合伙全都好聚好散，很大程度上是因为事先就把双方该做的事白纸黑字写清楚了。',
         '1. 选一件你只是出于习惯才亲自在做的事。',
         '2. 写下你期望的结果、完成日期，以及对方可以自行决定的范围。',
         '3. 约定一次中途检查，在那之前不要插手。',

@@ -12,6 +12,7 @@ import {up as notes} from './0010-notes';
 import {up as learning} from './0011-learning';
 import {up as customerTools} from './0012-customer-tools';
 import {up as monthSummaries} from './0013-month-summaries';
+import {up as office} from './0014-office';
 import {up as customerFilters} from './0015-customer-filters';
 import {up as reviewsAndRetiredRules} from './0016-reviews-and-retired-rules';
 import {up as safeDefaults} from './0017-safe-defaults';
@@ -31,6 +32,7 @@ export const migrations: Record<string, (tx: Transaction) => Promise<void>> = {
   '0011-learning': learning,
   '0012-customer-tools': customerTools,
   '0013-month-summaries': monthSummaries,
+  '0014-office': office,
   '0015-customer-filters': customerFilters,
   '0016-reviews-and-retired-rules': reviewsAndRetiredRules,
   '0017-safe-defaults': safeDefaults,
