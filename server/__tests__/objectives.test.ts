@@ -95,3 +95,27 @@ test('bad input is refused at its field, and the limits hold in a race', async (
     await refusedOf(MAX_CHECK_INS + 1, api.checkIn, {params: first, body: {value: 5}}),
   ).toEqual(['tooManyCheckIns']);
 });
+
+test('in a company of over 200, only the owner and the admins hear of a change', async () => {
+  const server = await testServer();
+  const {admin, ann, bo, company} = await server.team();
+  const ids = Array.from({length: 198}, () => randomUUID());
+  await server.context.db.write(async ({sql}) => {
+    await sql
+      .insertInto('users')
+      .values(ids.map(id => ({id, email: id, name: id, createdAt: 0})))
+      .execute();
+    const stay = {companyId: company.id, role: 'member', joinedAt: 0};
+    await sql
+      .insertInto('memberships')
+      .values(ids.map(id => ({...stay, id, userId: id})))
+      .execute();
+  });
+  const sockets = await Promise.all([admin, ann, bo].map(one => server.listen(one)));
+  const create = async owner =>
+    (await owner.call(api.create, {body: {title: 'Grow', period: '2026-Q2'}})).id;
+  const [anns, bos] = [await create(ann), await create(bo)];
+  await expect
+    .poll(() => sockets.map(({events}) => events.map(event => event.id)))
+    .toEqual([[anns, bos], [anns], [bos]]);
+});

@@ -39,6 +39,7 @@ export const objectiveSchema = z.object({
   period: z.string(),
   /** The average of its key results, unrounded. */
   progress: z.number(),
+  keyResults: z.array(keyResultSchema.omit({updates: true})),
 });
 export type Objective = z.infer<typeof objectiveSchema>;
 

@@ -1,4 +1,4 @@
-import type {SelectQueryBuilder} from 'kysely';
+import {sql, type SelectQueryBuilder} from 'kysely';
 import {refuse} from '@workplace/core';
 import {ATTENDANCE_TYPES, type ApprovalList, type ApprovalState} from '@workplace/core/approvals';
 import type {MemberActor} from '../accounts/actor';
@@ -13,11 +13,12 @@ type Viewer = Pick<MemberActor, 'companyId' | 'userId'>;
 
 const STANDING: readonly ApprovalState[] = ['pending', 'approved'];
 
-const approvalsIn = ({sql}: Reader, companyId: string): Approvals =>
-  sql.selectFrom('approvals').where('companyId', '=', companyId);
+const approvalsIn = (reader: Reader, companyId: string): Approvals =>
+  reader.sql.selectFrom('approvals').where('companyId', '=', companyId);
 
+/** The state is written out, so that the index of pending requests can serve a prepared query. */
 export const pendingIn = (reader: Reader, companyId: string): Approvals =>
-  approvalsIn(reader, companyId).where('state', '=', 'pending');
+  approvalsIn(reader, companyId).where('state', '=', sql.lit('pending'));
 
 /** Those that count, or may come to count. */
 export const standingIn = (reader: Reader, companyId: string): Approvals =>
@@ -46,9 +47,13 @@ export function listed(reader: Reader, actor: MemberActor, list: ApprovalList): 
     case 'toApprove':
       return toApprove(reader, actor);
     case 'done':
-      return approvalsIn(reader, companyId)
+      // With the company named outside the branches, SQLite would walk all of its requests.
+      return reader.sql
+        .selectFrom('approvals')
         .where('state', '!=', 'pending')
-        .where(row => row.or([row('applicantId', '=', userId), row('approverId', '=', userId)]));
+        .where(({or, and}) =>
+          or([and({applicantId: userId, companyId}), and({approverId: userId, companyId})]),
+        );
     case 'company':
       if (actor.role !== 'admin') {
         throw refuse.adminOnly();
@@ -57,8 +62,8 @@ export function listed(reader: Reader, actor: MemberActor, list: ApprovalList): 
   }
 }
 
-export const findApproval = ({sql}: Reader, id: string): Promise<ApprovalRow | undefined> =>
-  sql.selectFrom('approvals').selectAll().where('id', '=', id).executeTakeFirst();
+export const findApproval = (reader: Reader, id: string): Promise<ApprovalRow | undefined> =>
+  reader.sql.selectFrom('approvals').selectAll().where('id', '=', id).executeTakeFirst();
 
 /** A request is seen by its two parties and, while it bears on attendance, by admins. */
 export async function visibleApproval(

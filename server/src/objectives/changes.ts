@@ -8,15 +8,31 @@ import {
   type objectivesApi,
 } from '@workplace/core/objectives';
 import type {MemberActor} from '../accounts/actor';
-import {memberIdsOf} from '../companies/queries';
+import {adminIdsOf, membersAmong, membershipsIn} from '../companies/queries';
+import {countOf} from '../db/counting';
 import type {Transaction} from '../db/database';
 import {createOnce, found} from '../db/records';
 import {publish} from '../events/publish';
 import {findKeyResult, keyResultsOf, objectiveIn, showObjective} from './queries';
 import type {ObjectiveRow} from './tables';
 
-export async function announce(tx: Transaction, {id, companyId}: ObjectiveRow): Promise<void> {
-  await publish(tx, await memberIdsOf(tx, companyId), {type: 'objective.changed', id});
+/** Every open app that hears of a change asks the server again, all at the same moment. */
+const MOST_TOLD = 200;
+
+/** Tells the whole company or, in a large one, those who may change the objective. */
+export async function announce(
+  tx: Transaction,
+  {id, companyId, ownerId}: ObjectiveRow,
+): Promise<void> {
+  const some = await membershipsIn(tx, companyId)
+    .select('userId')
+    .limit(MOST_TOLD + 1)
+    .execute();
+  const audience =
+    some.length > MOST_TOLD
+      ? [...(await membersAmong(tx, companyId, [ownerId])), ...(await adminIdsOf(tx, companyId))]
+      : some.map(member => member.userId);
+  await publish(tx, audience, {type: 'objective.changed', id});
 }
 
 /** Starts a change: holds the objective until `tx` ends, and refuses anyone who may not change it. */
@@ -81,10 +97,7 @@ export function checkIn(
     find: id => updates.selectAll().where('id', '=', id).executeTakeFirst(),
     isOwn: stored => stored.authorId === authorId && stored.keyResultId === keyResultId,
     async create(id) {
-      const {count} = await updates
-        .select(({fn}) => fn.countAll<number>().as('count'))
-        .where('keyResultId', '=', keyResultId)
-        .executeTakeFirstOrThrow();
+      const count = await countOf(updates.where('keyResultId', '=', keyResultId));
       if (count >= MAX_CHECK_INS) {
         throw objectiveRefusals.tooManyCheckIns();
       }

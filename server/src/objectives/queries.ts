@@ -49,6 +49,7 @@ export async function showObjectives(reader: Reader, rows: ObjectiveRow[]): Prom
     ...row,
     owner: personOf(row.ownerId),
     progress: averageProgress(partsOf(row.id)),
+    keyResults: partsOf(row.id),
   }));
 }
 

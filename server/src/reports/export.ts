@@ -9,7 +9,7 @@ import type {Cell} from '../exports/sheet';
 import {showReports, visibleTo} from './queries';
 import type {ReportRow} from './tables';
 
-const BATCH = 500;
+const BATCH = 200;
 
 const SHEET: Text = {en: 'Reports', zh: '工作汇报'};
 const TYPES: Record<ReportType, Text> = {

@@ -18,20 +18,24 @@ export const sentBy = (reader: Reader, actor: MemberActor): Reports =>
   reportsIn(reader, actor.companyId).where('authorId', '=', actor.userId);
 
 /** An admin may see all of the company's; anyone else, those that they sent or received. */
-export const visibleTo = (reader: Reader, {companyId, userId, role}: MemberActor): Reports =>
-  reportsIn(reader, companyId).$if(role !== 'admin', query =>
-    query.where(({eb, or, exists, selectFrom}) =>
-      or([
-        eb('authorId', '=', userId),
-        exists(
-          selectFrom('reportRecipients')
-            .select('userId')
-            .whereRef('reportId', '=', 'reports.id')
-            .where('userId', '=', userId),
-        ),
-      ]),
-    ),
-  );
+export function visibleTo(reader: Reader, actor: MemberActor): Reports {
+  const {companyId, userId, role} = actor;
+  if (role === 'admin') {
+    return reportsIn(reader, companyId);
+  }
+  // With the company as a join or an outer condition, SQLite would walk all of its reports.
+  const received = reader.sql
+    .selectFrom('reportRecipients')
+    .select('reportId as id')
+    .where('userId', '=', userId)
+    .where(
+      ({selectFrom}) => selectFrom('reports').select('companyId').whereRef('id', '=', 'reportId'),
+      '=',
+      companyId,
+    );
+  const own = sentBy(reader, actor).clearSelect().select('id').unionAll(received);
+  return reader.sql.selectFrom('reports').selectAll().where('id', 'in', own);
+}
 
 export async function showReports(reader: Reader, rows: ReportRow[]): Promise<Report[]> {
   if (rows.length === 0) {
