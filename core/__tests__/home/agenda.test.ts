@@ -27,3 +27,9 @@ test('a reminder is due for the whole of its minute, and not before', () => {
   const times = ['2026-06-02T09:00:40Z', '2026-06-02T09:01:00Z'];
   expect(placed(times, '2026-06-02T09:00:00Z', 'UTC')).toEqual(['today due', 'today']);
 });
+
+test('a reminder that lapses is dropped at that moment', () => {
+  const reminders = [{fireAt: '2026-06-01T18:00:00Z', lapsesAt: '2026-06-02T01:30:00Z'}];
+  expect(agendaOf(reminders, Date.parse('2026-06-02T01:29:59Z'), 'UTC')).toHaveLength(1);
+  expect(agendaOf(reminders, Date.parse('2026-06-02T01:30:00Z'), 'UTC')).toEqual([]);
+});

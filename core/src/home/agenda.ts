@@ -12,10 +12,11 @@ export interface AgendaEntry extends Reminder {
 
 const minuteOf = (at: number): number => Math.floor(at / MINUTE);
 
-/** The reminders in order of time, each placed as a person in `zone` sees it at `now`. */
+/** The standing reminders in order of time, each placed as a person in `zone` sees it at `now`. */
 export function agendaOf(reminders: readonly Reminder[], now: number, zone: string): AgendaEntry[] {
   const today = dateAt(now, zone);
   return reminders
+    .filter(({lapsesAt}) => !lapsesAt || Date.parse(lapsesAt) > now)
     .map((reminder): AgendaEntry => {
       const at = Date.parse(reminder.fireAt);
       const date = dateAt(at, zone);

@@ -10,6 +10,8 @@ export const reminderSchema = z.object({
   refId: z.string(),
   /** When it is, or became, due. */
   fireAt: z.string(),
+  /** When it ends by itself, if it does. A device without a network drops it then. */
+  lapsesAt: z.string().optional(),
   title: z.string(),
   detail: z.string(),
   /** The screen that deals with it, such as `tasks/<id>`. */

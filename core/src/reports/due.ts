@@ -30,6 +30,8 @@ export function reminderRange(
 export interface ReportDue {
   date: string;
   at: number;
+  /** The end of the work date. */
+  end: number;
   link: string;
 }
 
@@ -38,9 +40,9 @@ export interface ReportDue {
  * that is not wholly excused, until it is written or that work date is over.
  */
 export function reportsDue(days: readonly Day[], writtenDates: readonly string[]): ReportDue[] {
-  return days.flatMap(({date, expected, over, workDate: {shift}}) =>
+  return days.flatMap(({date, expected, over, workDate: {shift, end}}) =>
     shift && expected && !over && !writtenDates.includes(date)
-      ? [{date, at: shift.end, link: `reports/write?type=daily&date=${date}`}]
+      ? [{date, at: shift.end, end, link: `reports/write?type=daily&date=${date}`}]
       : [],
   );
 }

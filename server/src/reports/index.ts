@@ -6,7 +6,7 @@ import {
   reportsDue,
   type ReportBox,
 } from '@workplace/core/reports';
-import {toIso} from '@workplace/core/time';
+import {HOUR, toIso} from '@workplace/core/time';
 import {isMember, type MemberActor} from '../accounts/actor';
 import type {Area} from '../area';
 import {judgeDays} from '../attendance/facts';
@@ -15,7 +15,7 @@ import type {Reader} from '../db/database';
 import {paged} from '../db/paging';
 import {found} from '../db/records';
 import {exportReports} from './export';
-import {ownReport, reportsIn, sentBy, showReport, showReports, visibleTo} from './queries';
+import {ownReport, reportsIn, sentBy, showReport, showReports} from './queries';
 import {saveReport} from './save';
 import type {ReportRow} from './tables';
 
@@ -57,8 +57,12 @@ export const reports: Area = {
     serve(reportsApi.own, async ({actor, query}) => ({report: await ownReport(db, actor, query)}));
 
     serve(reportsApi.show, async ({actor, params}) => {
-      const row = await visibleTo(db, actor).where('id', '=', params.id).executeTakeFirst();
-      return showReport(db, found(row));
+      const row = await reportsIn(db, actor.companyId)
+        .where('id', '=', params.id)
+        .executeTakeFirst();
+      const report = await showReport(db, found(row));
+      const isParty = [report.authorId, ...report.recipientIds].includes(actor.userId);
+      return found(isParty || actor.role === 'admin' ? report : undefined);
     });
   },
 
@@ -83,11 +87,13 @@ export const reports: Area = {
     const coming = due.find(({at}) => at > now);
     return due
       .filter(one => one.at <= now || (one === coming && one.at <= until))
-      .map(({date, at, link}) => ({
+      .map(({date, at, end, link}) => ({
         id: `reportDue:${date}`,
         kind: 'reportDue',
         refId: date,
         fireAt: toIso(at),
+        // A date stays open past its end while the person is still clocked in.
+        lapsesAt: toIso(end > now ? end : now + HOUR),
         ...reportDueWords(date, language),
         link,
       }));
