@@ -57,4 +57,20 @@ test('acceptance check 6: one of five members opens an announcement, and the adm
   await desk.seeNo('Ann Weber');
   await server.person('Flo Berg', company);
   await desk.see(/^5 unread$/);
+
+  await desk.tap('Edit announcement');
+  await desk.fill('Title', 'We move on Monday');
+  await desk.tap('Ask everyone to read it again');
+  await desk.shot('announcement-edit');
+  expect(await desk.flaws()).toEqual([]);
+  await desk.tap('Save');
+  await desk.see(/^6 unread$/);
+  await desk.see(/^Edited: /);
+  await phone.tap(/^We move on Monday/);
+  await desk.see(/^1 read$/);
+  await desk.shot('announcement-edited');
+  await desk.tap('Delete announcement');
+  await desk.tap('Delete');
+  await desk.see('Summer party');
+  await phone.seeNo('Please pack your desk');
 });

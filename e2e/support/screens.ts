@@ -54,6 +54,7 @@ export async function sampleParams(admin, employee, today) {
     CoachingThread: item,
     Customer: await first(customersApi.list, {filter: 'due'}),
     Day: {...member, date: addDays(today, -1)},
+    EditAnnouncement: await first(announcementsApi.list),
     EditLearningItem: item,
     EditTask: await first(tasksApi.list, {state: 'extensionRequested'}),
     FigureDays: {...month, figure: 'lateCount'},

@@ -66,6 +66,10 @@ export async function fillCompany(network) {
   const [lesson] = (await call(learningApi.list, {query: {track: 'coaching'}})).items;
   const week = {userId: adminId, from: addDays(today, -6), to: today};
   const record = async (route, body) => ({id: await create(route, body)});
+  const announcement = await record(announcementsApi.create, {
+    title: 'Party',
+    body: 'On the roof.',
+  });
   const task = await record(tasksApi.create, {
     assigneeId: userId,
     title: 'Count the stock',
@@ -73,7 +77,7 @@ export async function fillCompany(network) {
   });
 
   return {
-    Announcement: await record(announcementsApi.create, {title: 'Party', body: 'On the roof.'}),
+    Announcement: announcement,
     Approval: {id: approval},
     CalendarImport: {ruleId, file: await keepFile(`data:,${btoa(CALENDAR)}`, 'ics')},
     ChangeRule: {ruleId},
@@ -85,6 +89,7 @@ export async function fillCompany(network) {
       nextFollowUpAt: toIso(Date.now() + DAY),
     }),
     Day: {date: today},
+    EditAnnouncement: announcement,
     EditLearningItem: {id: lesson.id},
     EditTask: task,
     FigureDays: {...week, figure: 'workedMin'},

@@ -1,4 +1,3 @@
-import type {UseQueryResult} from '@tanstack/react-query';
 import type {InputOf, ReplyOf} from '@workplace/core';
 import {
   approvalsApi,
@@ -8,14 +7,33 @@ import {
   type ApprovalEnding,
   type ApprovalList,
 } from '@workplace/core/approvals';
+import {useMe} from 'store';
 import {refreshTopics} from './api/cache';
+import {orListed, type Shown} from './api/listed';
 import {setReply, usePages, useReply, write, type Pages} from './api/queries';
 
 export const useApprovals = (list: ApprovalList): Pages<Approval> =>
-  usePages('approval', approvalsApi.list, {query: {list}}, {stored: list !== 'company'});
+  usePages(
+    'approval',
+    approvalsApi.list,
+    {query: {list}},
+    {stored: list !== 'company', enabled: useMe().company !== null},
+  );
 
-export const useApproval = (id: string): UseQueryResult<ApprovalDetail> =>
-  useReply('approval', approvalsApi.read, {params: {id}});
+/** Keeps the requests that Home names, and a person's own, readable offline. */
+export function ApprovalKeeper(): null {
+  useApprovals('toApprove');
+  useApprovals('mine');
+  return null;
+}
+
+export const useApproval = (id: string): Shown<ApprovalDetail> =>
+  orListed(
+    'approval',
+    id,
+    useReply('approval', approvalsApi.read, {params: {id}}),
+    (row: Approval, older) => ({...row, working: older?.working ?? null}),
+  );
 
 const NONE_WAITING = {toApprove: 0, withoutApprover: 0};
 

@@ -1,6 +1,6 @@
-import type {UseQueryResult} from '@tanstack/react-query';
 import type {InputOf} from '@workplace/core';
 import {objectivesApi, type Objective, type ObjectiveDetail} from '@workplace/core/objectives';
+import {orListed, type Shown} from './api/listed';
 import {usePages, useReply, write, type Pages} from './api/queries';
 
 type Body<Name extends 'create' | 'update' | 'addKeyResult' | 'checkIn'> = InputOf<
@@ -10,8 +10,23 @@ type Body<Name extends 'create' | 'update' | 'addKeyResult' | 'checkIn'> = Input
 export const useObjectives = (period: string): Pages<Objective> =>
   usePages('objective', objectivesApi.list, {query: {period}}, {stored: true});
 
-export const useObjective = (id: string): UseQueryResult<ObjectiveDetail> =>
-  useReply('objective', objectivesApi.show, {params: {id}});
+/** A row has no check-ins, and one that release 0.1.0 stored has no key results either. */
+const withCheckIns = (row: Objective, older?: ObjectiveDetail): ObjectiveDetail | undefined =>
+  row.keyResults && {
+    ...row,
+    keyResults: row.keyResults.map(one => ({
+      ...one,
+      updates: older?.keyResults.find(({id}) => id === one.id)?.updates ?? [],
+    })),
+  };
+
+export const useObjective = (id: string): Shown<ObjectiveDetail> =>
+  orListed(
+    'objective',
+    id,
+    useReply('objective', objectivesApi.show, {params: {id}}, {stored: true}),
+    withCheckIns,
+  );
 
 export const createObjective = (body: Body<'create'>): Promise<ObjectiveDetail> =>
   write('objective', objectivesApi.create, {body});

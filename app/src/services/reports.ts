@@ -16,6 +16,7 @@ import {
 import {dateAt, HOUR} from '@workplace/core/time';
 import {useNow} from 'lib/useNow';
 import {useMe, useZone} from 'store';
+import {orListed, type Shown} from './api/listed';
 import {setReply, usePages, useReply, write, type Pages} from './api/queries';
 import {useOwnBook} from './attendance/ledger';
 import {usePlannedNotices, type LocalNotice} from './push';
@@ -25,8 +26,8 @@ export function useReports(list: ReportBox): Pages<Report> {
   return usePages('report', reportsApi.list, {query: {list}}, {stored: true, enabled});
 }
 
-export const useReport = (id: string): UseQueryResult<Report> =>
-  useReply('report', reportsApi.show, {params: {id}});
+export const useReport = (id: string): Shown<Report> =>
+  orListed('report', id, useReply('report', reportsApi.show, {params: {id}}), (row: Report) => row);
 
 export const useOwnReport = (query: ReportPeriod): UseQueryResult<ReplyOf<typeof reportsApi.own>> =>
   useReply('report', reportsApi.own, {query});

@@ -1,8 +1,9 @@
-import type {UseQueryResult} from '@tanstack/react-query';
 import type {InputOf, ReplyOf} from '@workplace/core';
 import {tasksApi, type Task, type TaskRuling, type TaskState} from '@workplace/core/tasks';
 import {MINUTE} from '@workplace/core/time';
-import {setReply, usePages, useReply, write, type Pages} from './api/queries';
+import {useMe} from 'store';
+import {orListed, type Shown} from './api/listed';
+import {setReply, usePages, useReply, write, type Pages, type QueryOptions} from './api/queries';
 
 type Body<Name extends 'create' | 'update' | 'requestExtension'> = InputOf<
   (typeof tasksApi)[Name]
@@ -12,11 +13,26 @@ type Body<Name extends 'create' | 'update' | 'requestExtension'> = InputOf<
 const WATCHED = {refetchInterval: MINUTE};
 const KEPT = {...WATCHED, stored: true};
 
-export const useTasks = (state: TaskState): Pages<Task> =>
-  usePages('task', tasksApi.list, {query: {state}}, KEPT);
+export const useTasks = (state: TaskState, options: QueryOptions = KEPT): Pages<Task> =>
+  usePages('task', tasksApi.list, {query: {state}}, options);
 
-export const useTask = (id: string): UseQueryResult<Task> =>
-  useReply('task', tasksApi.read, {params: {id}}, WATCHED);
+/** Keeps every tab, and so each task that Home names, readable offline. */
+export function TaskKeeper(): null {
+  const options = {stored: true, enabled: useMe().company !== null};
+  useTasks('open', options);
+  useTasks('overdue', options);
+  useTasks('extensionRequested', options);
+  useTasks('done', options);
+  return null;
+}
+
+export const useTask = (id: string): Shown<Task> =>
+  orListed(
+    'task',
+    id,
+    useReply('task', tasksApi.read, {params: {id}}, WATCHED),
+    (row: Task) => row,
+  );
 
 const NONE_DELAYED = {overdue: 0, extensionRequested: 0, waiting: 0};
 

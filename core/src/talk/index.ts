@@ -3,6 +3,7 @@ import {byId, id, instant, mediaUrl, pageOf, paging} from '../api/fields';
 import {refusals} from '../api/refusal';
 import {routes} from '../api/route';
 import {personSchema} from '../companies';
+import {DAY} from '../time';
 
 export const MAX_CLIP_SEC = 60;
 export const CLIP_LIFE_DAYS = 7;
@@ -19,6 +20,9 @@ export const clipSchema = z.object({
   heardAt: instant.nullable(),
 });
 export type Clip = z.infer<typeof clipSchema>;
+
+export const clipExpiry = ({sentAt}: Pick<Clip, 'sentAt'>): number =>
+  Date.parse(sentAt) + CLIP_LIFE_DAYS * DAY;
 
 export const talkApi = routes({
   send: {

@@ -1,10 +1,12 @@
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {AnnouncementDetail} from '@workplace/core/announcements';
 import {Avatar} from 'components/Avatar';
 import type {Fetching} from 'components/Awaiting';
 import {Card} from 'components/Card';
+import {ConfirmSheet} from 'components/ConfirmSheet';
 import {Photo} from 'components/Photo';
 import {Row} from 'components/Row';
 import {Tabs} from 'components/Tabs';
@@ -12,8 +14,8 @@ import {Text} from 'components/Text';
 import {ListScreen} from 'layouts/ListScreen';
 import {Screen} from 'layouts/Screen';
 import {formatMoment} from 'lib/format';
-import type {ScreenProps} from 'lib/navigation';
-import {useOpenedAnnouncement} from 'services/announcements';
+import {useScreens, type ScreenProps} from 'lib/navigation';
+import {deleteAnnouncement, useAnnouncement, useReadMark} from 'services/announcements';
 import {useMembers} from 'services/members';
 import {useZone} from 'store';
 import {space} from 'theme';
@@ -22,7 +24,9 @@ interface Props {
   announcement: AnnouncementDetail;
 }
 
-function Article({announcement: {title, author, postedAt, body, imageUrl}}: Props): ReactNode {
+function Article({announcement}: Props): ReactNode {
+  const {t} = useTranslation();
+  const {title, author, postedAt, editedAt, body, imageUrl} = announcement;
   const zone = useZone();
   return (
     <Card>
@@ -30,6 +34,11 @@ function Article({announcement: {title, author, postedAt, body, imageUrl}}: Prop
         {title}
       </Text>
       <Text ink="accent">{`${author.name} · ${formatMoment(postedAt, zone)}`}</Text>
+      {editedAt ? (
+        <Text size="small" ink="muted">
+          {t('announcements.edited', {when: formatMoment(editedAt, zone)})}
+        </Text>
+      ) : null}
       <Text size="medium" selectable>
         {body}
       </Text>
@@ -42,13 +51,27 @@ function Article({announcement: {title, author, postedAt, body, imageUrl}}: Prop
 function WithAudience({announcement, query}: Props & {query: Fetching}): ReactNode {
   const {t} = useTranslation();
   const zone = useZone();
+  const screens = useScreens();
   const members = useMembers();
+  const [deleting, setDeleting] = useState(false);
   const [side, setSide] = useState<'read' | 'unread'>('read');
-  const {authorId, readBy = {}, readCount, unreadCount} = announcement;
+  const {id, title, authorId, readBy = {}, readCount, unreadCount} = announcement;
   return (
     <ListScreen
       title={t('announcements.one')}
       query={members.data ? query : members}
+      actions={[
+        {
+          icon: 'pencil-outline',
+          label: t('announcements.edit'),
+          onPress: () => screens.navigate('EditAnnouncement', {id}),
+        },
+        {
+          icon: 'delete-outline',
+          label: t('announcements.delete'),
+          onPress: () => setDeleting(true),
+        },
+      ]}
       header={
         <>
           <View style={styles.article}>
@@ -78,14 +101,25 @@ function WithAudience({announcement, query}: Props & {query: Fetching}): ReactNo
             date={readAt && formatMoment(readAt, zone)}
           />
         );
-      }}
-    />
+      }}>
+      {deleting && (
+        <ConfirmSheet
+          danger
+          title={t('announcements.delete')}
+          message={t('announcements.deleteHint', {title})}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => deleteAnnouncement(id).then(screens.goBack)}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </ListScreen>
   );
 }
 
 export function AnnouncementReader({route}: ScreenProps<'Announcement'>): ReactNode {
   const {t} = useTranslation();
-  const query = useOpenedAnnouncement(route.params.id);
+  const query = useAnnouncement(route.params.id);
+  useReadMark(query, useIsFocused());
   return query.data?.readBy ? (
     <WithAudience announcement={query.data} query={query} />
   ) : (

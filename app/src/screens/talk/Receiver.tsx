@@ -1,15 +1,13 @@
-import {useEffect, useState, useSyncExternalStore} from 'react';
-import {focusManager} from '@tanstack/react-query';
+import {useEffect, useState} from 'react';
 import {useMenu} from 'layouts/area';
 import {showToast} from 'lib/toast';
+import {isOpen, useIsOpen} from 'lib/useIsOpen';
 import {t} from 'locales';
 import {play, stop, whenNotRecording, whenSilent} from 'services/audio/channel';
 import {pushGateway} from 'services/push';
-import {markHeard, useUnheardClips} from 'services/talk';
+import {markHeard, useClipSweeping, useUnheardClips} from 'services/talk';
 import {store} from 'store';
 
-const watchFocus = (notify: () => void): (() => void) => focusManager.subscribe(notify);
-const isOpen = (): boolean => focusManager.isFocused();
 const isMuted = (): boolean => store.getState().settings.muted.includes('talk');
 
 /** Plays clips as they arrive, one after another, until the returned function is called. */
@@ -45,9 +43,10 @@ function playArrivals(announced: Set<string>): () => void {
 export function Receiver(): null {
   const {openLink} = useMenu();
   const {data: unheard} = useUnheardClips();
-  const open = useSyncExternalStore(watchFocus, isOpen);
+  const open = useIsOpen();
   const [announced] = useState(() => new Set<string>());
 
+  useClipSweeping();
   useEffect(() => playArrivals(announced), [announced]);
 
   useEffect(() => {

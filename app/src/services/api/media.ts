@@ -79,8 +79,21 @@ export async function sweepKeptFiles(): Promise<void> {
 /** Players on iOS go by a file's extension. */
 const EXTENSIONS: Record<string, string> = {'audio/mp4': 'm4a', 'audio/mpeg': 'mp3'};
 
+const idIn = (url: string): string => url.slice(-36);
+
+const downloadedAs = async (id: string): Promise<string | undefined> =>
+  (await namesOn('cache')).find(cached => cached.startsWith(id));
+
+/** Deletes this device's copy of a media URL, if it has one. */
+export async function forgetDownload(url: string): Promise<void> {
+  const name = await downloadedAs(idIn(url));
+  if (name) {
+    await removeFile('cache', name);
+  }
+}
+
 async function download(id: string): Promise<string | null> {
-  let name = (await namesOn('cache')).find(cached => cached.startsWith(id));
+  let name = await downloadedAs(id);
   if (!name) {
     const blob = (await call(mediaApi.download, {params: {id}}, {asBlob: true})) as Blob;
     name = `${id}.${EXTENSIONS[blob.type] ?? blob.type.split('/')[1]}`;
@@ -91,9 +104,7 @@ async function download(id: string): Promise<string | null> {
 
 /** An address on this device for a media URL or a kept file. Media needs the user's token to fetch. */
 export async function localUriOf(url: string): Promise<string> {
-  const uri = await (url.startsWith(PREFIX)
-    ? uriOf('kept', nameOf(url))
-    : download(url.slice(-36)));
+  const uri = await (url.startsWith(PREFIX) ? uriOf('kept', nameOf(url)) : download(idIn(url)));
   if (!uri) {
     throw localFailure('fileGone');
   }

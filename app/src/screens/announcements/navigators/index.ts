@@ -1,6 +1,6 @@
 import type {AppArea} from 'layouts/area';
 import {AudienceWatcher, useUnreadAnnouncements} from 'services/announcements';
-import {AnnouncementForm} from '../AnnouncementForm';
+import {EditAnnouncement, NewAnnouncement} from '../AnnouncementForm';
 import {AnnouncementList} from '../AnnouncementList';
 import {AnnouncementReader} from '../AnnouncementReader';
 
@@ -9,6 +9,7 @@ declare module 'lib/navigation' {
     Announcements: undefined;
     NewAnnouncement: undefined;
     Announcement: {id: string};
+    EditAnnouncement: {id: string};
   }
 }
 
@@ -23,8 +24,9 @@ export const announcements: AppArea = {
       useCount: () => useUnreadAnnouncements().count,
       screens: {
         Announcements: {component: AnnouncementList, path: 'announcements'},
-        NewAnnouncement: {component: AnnouncementForm, path: 'announcements/new'},
+        NewAnnouncement: {component: NewAnnouncement, path: 'announcements/new'},
         Announcement: {component: AnnouncementReader, path: 'announcements/:id'},
+        EditAnnouncement: {component: EditAnnouncement, path: 'announcements/:id/edit'},
       },
     },
   ],

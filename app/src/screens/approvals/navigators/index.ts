@@ -1,6 +1,6 @@
 import type {ApprovalType} from '@workplace/core/approvals';
 import type {AppArea} from 'layouts/area';
-import {useWaitingApprovals} from 'services/approvals';
+import {ApprovalKeeper, useWaitingApprovals} from 'services/approvals';
 import {ApprovalDetail} from '../ApprovalDetail';
 import {ApprovalList} from '../ApprovalList';
 import {NewApproval} from '../NewApproval';
@@ -35,4 +35,5 @@ export const approvals: AppArea = {
       },
     },
   ],
+  Background: ApprovalKeeper,
 };

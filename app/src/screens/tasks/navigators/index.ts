@@ -1,5 +1,5 @@
 import type {AppArea} from 'layouts/area';
-import {useTaskCounts} from 'services/tasks';
+import {TaskKeeper, useTaskCounts} from 'services/tasks';
 import {EditTask} from '../EditTask';
 import {NewTask} from '../NewTask';
 import {TaskDetail} from '../TaskDetail';
@@ -33,4 +33,5 @@ export const tasks: AppArea = {
       },
     },
   ],
+  Background: TaskKeeper,
 };
