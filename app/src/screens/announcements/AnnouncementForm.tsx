@@ -37,6 +37,15 @@ function AnnouncementForm({posted}: {posted?: Announcement}): ReactNode {
           onPress={form.submit}
         />
       }>
+      {posted && (
+        <Card>
+          <SwitchField
+            label={t('announcements.fields.markUnread')}
+            hint={t('announcements.markUnreadHint')}
+            {...form.field('markUnread')}
+          />
+        </Card>
+      )}
       <Card>
         <TextField label={t('announcements.fields.title')} {...form.field('title')} />
         <TextField
@@ -48,15 +57,6 @@ function AnnouncementForm({posted}: {posted?: Announcement}): ReactNode {
         />
         <PhotoField label={t('announcements.fields.image')} {...form.field('imageUrl')} />
       </Card>
-      {posted && (
-        <Card>
-          <SwitchField
-            label={t('announcements.fields.markUnread')}
-            hint={t('announcements.markUnreadHint')}
-            {...form.field('markUnread')}
-          />
-        </Card>
-      )}
     </Screen>
   );
 }
