@@ -143,6 +143,14 @@ describe('tokens', () => {
     expect(await socket.closed).toBe(4401);
   });
 
+  test('a socket closes when its token expires, and not only when an event is due', async () => {
+    const server = await testServer();
+    const ann = await server.person('Ann');
+    server.at('2026-05-29 19:14:59.900');
+    const {closed, events} = await server.listen(ann);
+    expect([await closed, events]).toEqual([4401, []]);
+  });
+
   test('a socket with a made-up token is closed', async () => {
     const server = await testServer();
     expect(await (await server.listen({token: 'made.up.token'})).closed).toBe(4401);

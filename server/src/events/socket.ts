@@ -55,7 +55,13 @@ export async function serveEvents(app: FastifyInstance, context: Context): Promi
     }
     connections.set(userId, own.add(connection));
     const heartbeat = setInterval(() => send(connection, {type: 'heartbeat'}), HEARTBEAT_MS);
+    // Closing only when the next event comes would lose that event.
+    const expiry = setTimeout(
+      () => socket.close(SOCKET_SIGNED_OUT),
+      connection.expiresAt - Date.now(),
+    );
     socket.once('close', () => {
+      clearTimeout(expiry);
       clearInterval(heartbeat);
       own.delete(connection);
       if (own.size === 0) {
