@@ -1,6 +1,6 @@
 import Toast from 'react-native-toast-message';
 import {t} from 'locales';
-import {isRefusal, messageOf} from './failure';
+import {Failure, isRefusal, messageOf} from './failure';
 
 export interface ToastAction {
   label: string;
@@ -31,7 +31,11 @@ export function handToastOn(): void {
 
 /** Says what went wrong, and offers Retry where that could help. */
 export function showFailure(error: unknown, retry?: () => void): void {
+  // By then the next person may hold the device, and must not repeat the last one's action.
+  const signedOut = error instanceof Failure && error.status === 401;
   const action =
-    retry && !isRefusal(error) ? {label: t('common.retry'), onPress: retry} : undefined;
+    retry && !isRefusal(error) && !signedOut
+      ? {label: t('common.retry'), onPress: retry}
+      : undefined;
   showToast(messageOf(error), action);
 }
