@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {waitFor} from '@testing-library/react-native';
 import {attendanceApi} from '@workplace/core/attendance';
 import {addDays, toIso} from '@workplace/core/time';
 import {signOut} from 'services/accounts';
@@ -111,4 +112,27 @@ test('the queue waits for its own account', async () => {
   await signInAs(network, email);
   await sendQueue();
   expect(await onServer()).toMatchObject([{note: 'mine'}]);
+});
+
+test('a delivered item leaves the queue even if its reply cannot be shown', async () => {
+  const delivered = jest.spyOn(queuedPunch, 'delivered').mockImplementation(() => {
+    throw new TypeError('A stored reply has another shape');
+  });
+  await punch('first');
+  await punch('second');
+  delivered.mockRestore();
+  expect([waiting(), (await onServer()).length]).toEqual([[], 2]);
+});
+
+test('a signal that returns during a failing try is used within a second or so', async () => {
+  network.intercept = noSignal;
+  await punch('in the lift');
+  for (let count = 0; count < 6; count++) {
+    await sendQueue();
+  }
+  const failing = sendQueue();
+  sendQueue();
+  await failing;
+  network.intercept = undefined;
+  await waitFor(() => expect(waiting()).toEqual([]), {timeout: 10_000});
 });

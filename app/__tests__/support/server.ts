@@ -5,7 +5,7 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {chooseServer, signIn} from 'services/accounts';
-import {openCache} from 'services/api/cache';
+import {openCache} from 'services/api/cacheFile';
 import {createCompany} from 'services/members';
 import {openWorkspace} from 'services/startup';
 

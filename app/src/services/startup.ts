@@ -4,7 +4,7 @@ import {showLanguage} from 'locales';
 import {currentAccountKey, restoreStore, store, type State} from 'store';
 import {account, accountKeyFor} from 'store/account';
 import {openDrafts} from 'store/drafts';
-import {openCache} from './api/cache';
+import {openCache} from './api/cacheFile';
 import {sweepKeptFiles} from './api/media';
 import {restoreServerClock} from './api/serverClock';
 import {deviceLanguage} from './device/locale';
@@ -12,7 +12,7 @@ import {watchNetwork} from './device/network';
 import {ownServerUrl} from './device/origin';
 import {loadItems} from './queue/items';
 
-/** Reads what the device remembers. It needs no network. */
+/** Reads what the device remembers. It needs no network, and runs again whenever the app is drawn anew. */
 export async function startUp(): Promise<void> {
   await Promise.all([restoreStore(), restoreServerClock()]);
   const state = store.getState();
@@ -21,7 +21,10 @@ export async function startUp(): Promise<void> {
   }
   await showLanguage(state.settings.language ?? deviceLanguage());
   onlineManager.setEventListener(watchNetwork);
-  AppState.addEventListener('change', status => focusManager.setFocused(status === 'active'));
+  focusManager.setEventListener(setFocused => {
+    const watch = AppState.addEventListener('change', status => setFocused(status === 'active'));
+    return () => watch.remove();
+  });
   // A file left behind now goes at the next start.
   sweepKeptFiles().catch(() => {});
 }

@@ -32,6 +32,8 @@ export const zoneOf = (me: Me): string => me.timeZone ?? me.company?.timeZone ??
 /** The zone for the user's own times. Attendance uses its rule's zone instead. */
 export const useZone = (): string => zoneOf(useMe());
 
+let stopStoring: (() => void) | undefined;
+
 /** Loads the account and settings, and from then on stores each change to them. */
 export async function restoreStore(): Promise<void> {
   const storedAccount = await readStored<AccountState>('account');
@@ -40,7 +42,8 @@ export async function restoreStore(): Promise<void> {
   }
   store.dispatch(settings.actions.changed((await readStored<SettingsState>('settings')) ?? {}));
   let saved = store.getState();
-  store.subscribe(() => {
+  stopStoring?.();
+  stopStoring = store.subscribe(() => {
     const before = saved;
     saved = store.getState();
     for (const slice of ['account', 'settings'] as const) {

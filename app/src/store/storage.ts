@@ -5,26 +5,33 @@ import {localFailure} from 'lib/failure';
 // The query cache lives elsewhere, so that it cannot crowd these out.
 const storage = createAsyncStorage('workplace');
 
+let last: Promise<unknown> = Promise.resolve();
+
+/** Reads and writes happen in the order of the calls, so a read never undoes a later write. */
+function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  const result = last.then(work);
+  last = result.catch(() => {});
+  return result;
+}
+
 export async function readStored<Value>(key: string): Promise<Value | null> {
-  return JSON.parse((await storage.getItem(key)) ?? 'null') as Value | null;
+  return JSON.parse((await inTurn(() => storage.getItem(key))) ?? 'null') as Value | null;
 }
 
 /** Every entry whose key starts with `prefix`, by the rest of its key. */
 export async function readAllStored<Value>(prefix: string): Promise<Record<string, Value>> {
-  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
-  const entries = Object.entries(await storage.getMany(keys)).flatMap(([key, json]) =>
+  const stored = await inTurn(async () =>
+    storage.getMany((await storage.getAllKeys()).filter(key => key.startsWith(prefix))),
+  );
+  const entries = Object.entries(stored).flatMap(([key, json]) =>
     json === null ? [] : [[key.slice(prefix.length), JSON.parse(json) as Value] as const],
   );
   return Object.fromEntries(entries);
 }
 
-let lastWrite: Promise<unknown> = Promise.resolve();
-
-/** Writes land in the order of the calls. Null removes the entry. */
+/** Null removes the entry. */
 export function writeStored(key: string, value: unknown): Promise<void> {
-  const write = lastWrite.then(() =>
+  return inTurn(() =>
     value === null ? storage.removeItem(key) : storage.setItem(key, JSON.stringify(value)),
-  );
-  lastWrite = write.catch(() => {});
-  return write.catch(() => Promise.reject(localFailure('storage')));
+  ).catch(() => Promise.reject(localFailure('storage')));
 }

@@ -1,20 +1,7 @@
-import {
-  dehydrate,
-  hydrate,
-  QueryCache,
-  QueryClient,
-  type DehydratedState,
-  type Query,
-} from '@tanstack/react-query';
+import {QueryCache, QueryClient} from '@tanstack/react-query';
 import type {Topic} from '@workplace/core/events';
-import {DAY, SECOND} from '@workplace/core/time';
+import {SECOND} from '@workplace/core/time';
 import {isRefusal} from 'lib/failure';
-import {namesOn, readText, removeFile, writeText} from 'services/device/files';
-
-const FILE = 'queries.json';
-/** Raise it when a stored reply changes shape: the cache is then fetched anew. */
-const FORMAT = 1;
-const STORED_LIFE_MS = 45 * DAY;
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
@@ -41,68 +28,4 @@ export function refreshTopics(topics: readonly Topic[]): Promise<void> {
   return queryClient.invalidateQueries({
     predicate: ({queryKey: [topic]}) => topic === 'home' || topics.includes(topic as Topic),
   });
-}
-
-let owner: string | null = null;
-let saving: Promise<void> = Promise.resolve();
-let timer: ReturnType<typeof setTimeout> | undefined;
-
-const isStored = ({meta, state}: Query): boolean =>
-  meta?.stored === true &&
-  state.data !== undefined &&
-  state.dataUpdatedAt > Date.now() - STORED_LIFE_MS;
-
-/** Writes the stored queries to disk now. A cache that cannot be written is only fetched again. */
-export function saveCache(): Promise<void> {
-  clearTimeout(timer);
-  timer = undefined;
-  const write = async (): Promise<void> => {
-    if (owner) {
-      const {queries} = dehydrate(queryClient, {shouldDehydrateQuery: isStored});
-      const settled = queries.map(query => ({
-        ...query,
-        state: {
-          ...query.state,
-          status: 'success',
-          error: null,
-          fetchFailureReason: null,
-          isInvalidated: true,
-        },
-      }));
-      await writeText('cache', FILE, JSON.stringify({format: FORMAT, owner, queries: settled}));
-    }
-  };
-  return (saving = saving.then(write).catch(() => {}));
-}
-
-queryClient.getQueryCache().subscribe(({type, query}) => {
-  if (
-    type !== 'observerResultsUpdated' &&
-    type !== 'observerOptionsUpdated' &&
-    query.meta?.stored
-  ) {
-    timer ??= setTimeout(saveCache, 300);
-  }
-});
-
-type Saved = Pick<DehydratedState, 'queries'> & {format: number; owner: string};
-
-/** Gives the cache to one account in one company. What was kept for anyone else is deleted. */
-export async function openCache(nextOwner: string | null): Promise<void> {
-  owner = null;
-  await saving;
-  queryClient.clear();
-  const saved = await readText('cache', FILE)
-    .then(json => JSON.parse(json ?? 'null') as Saved | null)
-    .catch(() => null);
-  if (saved?.owner === nextOwner && saved.format === FORMAT) {
-    hydrate(
-      queryClient,
-      {queries: saved.queries, mutations: []},
-      {defaultOptions: {queries: {gcTime: Infinity}}},
-    );
-  } else {
-    await Promise.all((await namesOn('cache')).map(name => removeFile('cache', name)));
-  }
-  owner = nextOwner;
 }

@@ -1,5 +1,5 @@
 import type {InputOf, ReplyOf, Route} from '@workplace/core';
-import {Failure} from 'lib/failure';
+import {Failure, localFailure} from 'lib/failure';
 import {currentAccountKey, store} from 'store';
 import {credentialsOf, renewCredentials} from './tokens';
 import {exchange, type Extras} from './transport';
@@ -9,17 +9,12 @@ export interface CallOptions extends Extras {
   accountKey?: string | null;
 }
 
-/** Calls a route of `core`. After a 401 it refreshes once and tries again. */
-export async function call<R extends Route>(
-  route: R,
-  input: InputOf<R>,
-  {accountKey = currentAccountKey(), ...extras}: CallOptions = {},
-): Promise<ReplyOf<R>> {
-  const send = (serverUrl: string, accessToken?: string): Promise<ReplyOf<R>> =>
-    exchange(serverUrl, route, input, {...extras, accessToken}) as Promise<ReplyOf<R>>;
-  if (route.access === 'public') {
-    return send(store.getState().account.serverUrl ?? '');
-  }
+const currentServerUrl = (): string => store.getState().account.serverUrl ?? '';
+
+async function callAs(
+  accountKey: string | null,
+  send: (serverUrl: string, accessToken: string) => Promise<unknown>,
+): Promise<unknown> {
   const credentials = await credentialsOf(accountKey);
   try {
     return await send(credentials.serverUrl, credentials.accessToken);
@@ -29,4 +24,25 @@ export async function call<R extends Route>(
     }
     return send(credentials.serverUrl, (await renewCredentials(credentials)).accessToken);
   }
+}
+
+/**
+ * Calls a route of `core`. After a 401 it refreshes once and tries again. Whatever comes once the
+ * device has passed to another person or server is withheld.
+ */
+export function call<R extends Route>(
+  route: R,
+  input: InputOf<R>,
+  {accountKey = currentAccountKey(), ...extras}: CallOptions = {},
+): Promise<ReplyOf<R>> {
+  const ownServerUrl = currentServerUrl();
+  const send = (serverUrl: string, accessToken?: string): Promise<unknown> =>
+    exchange(serverUrl, route, input, {...extras, accessToken});
+  const isPublic = route.access === 'public';
+  return (isPublic ? send(ownServerUrl) : callAs(accountKey, send)).finally(() => {
+    const someoneElse = !isPublic && (currentAccountKey() ?? accountKey) !== accountKey;
+    if (someoneElse || currentServerUrl() !== ownServerUrl) {
+      throw localFailure('signedOut');
+    }
+  }) as Promise<ReplyOf<R>>;
 }

@@ -15,9 +15,11 @@ export interface SocketHandlers {
   onEvent(event: ServerEvent): void;
 }
 
-export interface EventSocket {
-  /** Stops waiting out the backoff, as when the network has just come back. */
+interface EventSocket {
+  /** Stops waiting out the backoff, as when the user returns to the app. */
   hurry(): void;
+  /** Starts afresh. A socket that the network has cut looks open until its heartbeats are missed. */
+  reconnect(): void;
   close(): void;
 }
 
@@ -26,6 +28,7 @@ export function openSocket(accountKey: string, handlers: SocketHandlers): EventS
   let socket: WebSocket | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
+  let greeted = false;
   let state: 'waiting' | 'trying' | 'closed' = 'waiting';
 
   function after(delay: number, step: () => void): void {
@@ -50,10 +53,19 @@ export function openSocket(accountKey: string, handlers: SocketHandlers): EventS
     }
   }
 
+  function reconnect(): void {
+    if (state !== 'closed') {
+      drop();
+      state = 'waiting';
+      start();
+    }
+  }
+
   function hear(message: SocketMessage): void {
     after(2 * HEARTBEAT_MS, retry);
     if (message.type === 'ready') {
       failures = 0;
+      greeted = true;
       handlers.onReady();
     } else if (message.type !== 'heartbeat') {
       handlers.onEvent(message as ServerEvent);
@@ -65,6 +77,8 @@ export function openSocket(accountKey: string, handlers: SocketHandlers): EventS
     if (state === 'closed') {
       return;
     }
+    drop();
+    greeted = false;
     const hello: SocketHello = {accessToken: credentials.accessToken};
     socket = new WebSocket(credentials.serverUrl.replace(/^http/, 'ws') + SOCKET_PATH);
     after(HEARTBEAT_MS, retry);
@@ -72,10 +86,12 @@ export function openSocket(accountKey: string, handlers: SocketHandlers): EventS
     socket.onmessage = ({data}) => hear(JSON.parse(data as string) as SocketMessage);
     socket.onclose = ({code}) => {
       drop();
-      (code === SOCKET_SIGNED_OUT ? renewCredentials(credentials) : Promise.resolve()).then(
-        retry,
-        retry,
-      );
+      if (code === SOCKET_SIGNED_OUT) {
+        // Tokens expire in the middle of a good connection, and a clip could arrive in any pause.
+        renewCredentials(credentials).then(greeted ? reconnect : retry, retry);
+      } else {
+        retry();
+      }
     };
   }
 
@@ -90,6 +106,7 @@ export function openSocket(accountKey: string, handlers: SocketHandlers): EventS
   start();
   return {
     hurry: start,
+    reconnect,
     close: () => {
       state = 'closed';
       drop();

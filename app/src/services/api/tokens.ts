@@ -29,21 +29,31 @@ export async function credentialsOf(accountKey: string | null): Promise<Credenti
   return credentials;
 }
 
-async function refresh(stale: Credentials): Promise<Credentials> {
-  const {accountKey, serverUrl, refreshToken, accessToken} = await credentialsOf(stale.accountKey);
-  if (accessToken === stale.accessToken) {
-    try {
-      const tokens = (await exchange(serverUrl, accountsApi.refresh, {
-        body: {refreshToken},
-      })) as Tokens;
-      // The user may have signed out meanwhile.
-      await saveCredentials({...(await credentialsOf(accountKey)), ...tokens});
-    } catch (error) {
+async function refresh({
+  accountKey,
+  serverUrl,
+  refreshToken,
+  accessToken,
+}: Credentials): Promise<void> {
+  // A refresh may have come first; or the user may have signed out, and in again, meanwhile.
+  const isStillHeld = async (): Promise<boolean> =>
+    (await credentialsOf(accountKey)).accessToken === accessToken;
+  if (!(await isStillHeld())) {
+    return;
+  }
+  try {
+    const tokens = (await exchange(serverUrl, accountsApi.refresh, {
+      body: {refreshToken},
+    })) as Tokens;
+    if (await isStillHeld()) {
+      await saveCredentials({accountKey, serverUrl, ...tokens});
+    }
+  } catch (error) {
+    if (await isStillHeld()) {
       // Only the server's own refusal ends a sign-in; a failing network never does.
       throw error instanceof Failure && error.status === 401 ? signedOut(accountKey) : error;
     }
   }
-  return credentialsOf(accountKey);
 }
 
 let refreshing: Promise<unknown> | undefined;

@@ -1,16 +1,17 @@
 import {useEffect} from 'react';
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {topicOf, type ServerEvent} from '@workplace/core/events';
-import {showFailure, showToast} from 'lib/toast';
+import {showToast} from 'lib/toast';
 import {currentLanguage, t} from 'locales';
 import {queryClient, refreshTopics} from 'services/api/cache';
-import {openSocket, type EventSocket} from 'services/api/socket';
-import {clearShownNotices, onNoticeOpened, scheduleExactly} from 'services/device/notifications';
+import {openSocket} from 'services/api/socket';
+import {onNoticeOpened} from 'services/device/notifications';
 import {sendQueue} from 'services/queue/courier';
 import {workspaceOf} from 'services/startup';
 import {store} from 'store';
 import {accountKeyFor} from 'store/account';
-import {noticesToSchedule, type LocalNotice} from './schedule';
+import {dropReminders, plan, reconcile, watchMuting} from './reminders';
+import type {LocalNotice} from './schedule';
 
 export type {LocalNotice};
 
@@ -26,26 +27,7 @@ export interface PushGateway {
 }
 
 const handlers = new Set<(event: ServerEvent) => void>();
-const plans = new Map<string, readonly LocalNotice[]>();
 let open: ((link: string) => void) | undefined;
-let scheduled: readonly LocalNotice[] | undefined;
-let scheduling: Promise<void> = Promise.resolve();
-
-/** `always` is for a return to the app: the system's permissions may have changed meanwhile. */
-function reconcile(always = false): void {
-  const apply = async (): Promise<void> => {
-    const notices = noticesToSchedule(
-      [...plans.values()].flat(),
-      store.getState().settings.muted,
-      Date.now(),
-    );
-    if (always || JSON.stringify(notices) !== JSON.stringify(scheduled)) {
-      await scheduleExactly(notices);
-      scheduled = notices;
-    }
-  };
-  scheduling = scheduling.then(apply).catch(showFailure);
-}
 
 function receive(event: ServerEvent): void {
   const {notice} = event;
@@ -64,22 +46,12 @@ function catchUp(): void {
   queryClient.invalidateQueries();
 }
 
-function watchMuting(): () => void {
-  let {muted} = store.getState().settings;
-  return store.subscribe(() => {
-    if (muted !== store.getState().settings.muted) {
-      muted = store.getState().settings.muted;
-      reconcile();
-    }
-  });
-}
-
 /** The gateway with no vendor: our own socket for events, and the device's scheduler for reminders. */
 export const pushGateway: PushGateway = {
   register(userId) {
     const accountKey = accountKeyFor(store.getState().account.serverUrl, userId);
     const workspace = workspaceOf(store.getState());
-    const socket: EventSocket = openSocket(accountKey, {onReady: catchUp, onEvent: receive});
+    const socket = openSocket(accountKey, {onReady: catchUp, onEvent: receive});
     const resume = (active: boolean): void => {
       if (active) {
         socket.hurry();
@@ -90,6 +62,7 @@ export const pushGateway: PushGateway = {
     const stops = [
       socket.close,
       focusManager.subscribe(resume),
+      onlineManager.subscribe(online => online && socket.reconnect()),
       onlineManager.subscribe(resume),
       watchMuting(),
     ];
@@ -98,9 +71,7 @@ export const pushGateway: PushGateway = {
       stops.forEach(stop => stop());
       // Android also takes the screens down when the app is closed, and reminders must outlive that.
       if (workspace !== workspaceOf(store.getState())) {
-        plans.clear();
-        reconcile();
-        clearShownNotices().catch(showFailure);
+        dropReminders();
       }
     };
   },
@@ -112,10 +83,7 @@ export const pushGateway: PushGateway = {
     open = handler;
     return onNoticeOpened(handler);
   },
-  plan(source, notices) {
-    plans.set(source, notices);
-    reconcile();
-  },
+  plan,
 };
 
 /** Keeps one source's reminders equal to `notices`, which should be memoised. For an area's `Background`. */

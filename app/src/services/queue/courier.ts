@@ -5,7 +5,8 @@ import {backoffMs} from 'lib/backoff';
 import {isRefusal} from 'lib/failure';
 import {showToast} from 'lib/toast';
 import {t} from 'locales';
-import {refreshTopics, saveCache} from 'services/api/cache';
+import {refreshTopics} from 'services/api/cache';
+import {saveCache} from 'services/api/cacheFile';
 import {call} from 'services/api/client';
 import {withUploads} from 'services/api/media';
 import {currentAccountKey, store} from 'store';
@@ -37,7 +38,11 @@ async function deliver(accountKey: string, item: QueueItem, kind: QueuedKind): P
       accountKey,
     });
     if (accountKey === currentAccountKey()) {
-      kind.delivered?.(reply, input);
+      try {
+        kind.delivered?.(reply, input);
+      } catch {
+        // The server has it, and its topic is read again. Keeping it would block the queue for good.
+      }
       await saveCache();
     }
     await removeItem(accountKey, item.id);
@@ -47,7 +52,9 @@ async function deliver(accountKey: string, item: QueueItem, kind: QueuedKind): P
       throw error;
     }
     await putItem(accountKey, {...item, refusal: error.message});
-    showToast(t('common.queue.refusedToast', {reason: error.message}));
+    if (accountKey === currentAccountKey()) {
+      showToast(t('common.queue.refusedToast', {reason: error.message}));
+    }
   }
 }
 
@@ -67,7 +74,7 @@ async function deliverAll(): Promise<void> {
     }
   } catch {
     // Later items wait too: they must arrive in order.
-    timer = setTimeout(() => sendQueue(), backoffMs(failures++));
+    timer = setTimeout(run, backoffMs(failures++));
   } finally {
     running = undefined;
     if (touched.size > 0) {
@@ -76,9 +83,15 @@ async function deliverAll(): Promise<void> {
   }
 }
 
+function run(): Promise<void> {
+  clearTimeout(timer);
+  return (running ??= Promise.resolve().then(deliverAll));
+}
+
 /** Sends what waits, one item at a time, and resolves when it is done or the network fails. */
 export function sendQueue(justAddedId?: string): Promise<void> {
   freshId = justAddedId ?? freshId;
-  clearTimeout(timer);
-  return (running ??= Promise.resolve().then(deliverAll));
+  // Something has changed, such as the signal, so a try that is failing now is soon repeated.
+  failures = 0;
+  return run();
 }

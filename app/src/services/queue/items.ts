@@ -6,9 +6,10 @@ import {readAllStored, writeStored} from 'store/storage';
 const prefixOf = (accountKey: string): string => `queue|${accountKey}|`;
 
 export async function loadItems(accountKey: string): Promise<void> {
-  store.dispatch(
-    queue.actions.loaded(Object.values(await readAllStored<QueueItem>(prefixOf(accountKey)))),
-  );
+  const items = await readAllStored<QueueItem>(prefixOf(accountKey));
+  if (accountKey === currentAccountKey()) {
+    store.dispatch(queue.actions.loaded(Object.values(items)));
+  }
 }
 
 export async function putItem(accountKey: string, item: QueueItem): Promise<void> {

@@ -1,0 +1,47 @@
+// Keeps the device's scheduler equal to what the areas have planned.
+import {showFailure} from 'lib/toast';
+import {clearShownNotices, scheduleExactly} from 'services/device/notifications';
+import {store} from 'store';
+import {noticesToSchedule, type LocalNotice} from './schedule';
+
+const plans = new Map<string, readonly LocalNotice[]>();
+let scheduled: readonly LocalNotice[] | undefined;
+let scheduling: Promise<void> = Promise.resolve();
+
+/** `always` is for a return to the app: the system's permissions may have changed meanwhile. */
+export function reconcile(always = false): void {
+  const apply = async (): Promise<void> => {
+    const notices = noticesToSchedule(
+      [...plans.values()].flat(),
+      store.getState().settings.muted,
+      Date.now(),
+    );
+    if (always || JSON.stringify(notices) !== JSON.stringify(scheduled)) {
+      await scheduleExactly(notices);
+      scheduled = notices;
+    }
+  };
+  scheduling = scheduling.then(apply).catch(showFailure);
+}
+
+export function plan(source: string, notices: readonly LocalNotice[]): void {
+  plans.set(source, notices);
+  reconcile();
+}
+
+/** Removes those already shown too. */
+export function dropReminders(): void {
+  plans.clear();
+  reconcile();
+  clearShownNotices().catch(showFailure);
+}
+
+export function watchMuting(): () => void {
+  let {muted} = store.getState().settings;
+  return store.subscribe(() => {
+    if (muted !== store.getState().settings.muted) {
+      muted = store.getState().settings.muted;
+      reconcile();
+    }
+  });
+}
