@@ -14,9 +14,9 @@ interface Plan<Args, Row> {
   getters: ((args: Args) => unknown)[];
 }
 
-function planOf<Args, Row>(built: Compilable<Row>): Plan<Args, Row> {
+function planOf<Args, Row>(built: Compilable<Row>, named: boolean): Plan<Args, Row> {
   const query = built.compile();
-  if (!statementNames.has(query.sql)) {
+  if (named && !statementNames.has(query.sql)) {
     statementNames.set(query.sql, `prepared${statementNames.size}`);
   }
   const getters = query.parameters.map(value => {
@@ -32,10 +32,14 @@ function planOf<Args, Row>(built: Compilable<Row>): Plan<Args, Row> {
  */
 export function prepared<Args extends object, Row>(
   build: (sql: Sql, args: Args, dialect: Reader['dialect']) => Compilable<Row>,
+  {named = true} = {},
 ): (reader: Reader, args: Args) => Promise<Row[]> {
   const plans: Partial<Record<Reader['dialect'], Plan<Args, Row>>> = {};
   return async ({dialect, sql, execute}, args) => {
-    const {query, getters} = (plans[dialect] ??= planOf(build(sql, placeholders as Args, dialect)));
+    const {query, getters} = (plans[dialect] ??= planOf(
+      build(sql, placeholders as Args, dialect),
+      named,
+    ));
     const parameters = getters.map(get => get(args));
     return execute
       ? execute<Row>(query.sql, parameters).rows
@@ -43,14 +47,18 @@ export function prepared<Args extends object, Row>(
   };
 }
 
-/** The same for a query whose text depends on a few choices, its `shape`. Each is compiled once. */
+/**
+ * The same for a query whose text depends on a few choices, its `shape`. PostgreSQL plans it anew
+ * each time, since one plan for all values suits neither a long range nor a short one.
+ */
 export function preparedByShape<Shape, Args extends object, Row>(
   build: (shape: Shape, sql: Sql, args: Args, dialect: Reader['dialect']) => Compilable<Row>,
 ): (shape: Shape, reader: Reader, args: Args) => Promise<Row[]> {
   const queries = new Map<string, (reader: Reader, args: Args) => Promise<Row[]>>();
   return (shape, reader, args) => {
     const key = JSON.stringify(shape);
-    const query = queries.get(key) ?? prepared<Args, Row>((...given) => build(shape, ...given));
+    const query =
+      queries.get(key) ?? prepared<Args, Row>((...given) => build(shape, ...given), {named: false});
     queries.set(key, query);
     return query(reader, args);
   };

@@ -1,5 +1,5 @@
 // Matches come in the order of their term, so that a common word costs one page and not one sort.
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import {PAGE_SIZE} from '@workplace/core';
 import type {Search} from '@workplace/core/customers';
 import type {Database} from '../../db/database';
@@ -38,6 +38,13 @@ const countTerms = preparedByShape(
   },
 );
 
+/** A longer list of ids lets too many through to be worth its memory. */
+const MAX_SIEVE = sql.lit(30_000);
+
+/** Under an `or`, both databases read the ids once into a set, however few they expect. */
+const sieveOf = (ids: RawBuilder<unknown>): Condition =>
+  sql`(exists (${ids} limit 1 offset ${MAX_SIEVE}) or "customerId" in (${ids} limit ${MAX_SIEVE}))`;
+
 interface Plan extends Shape {
   /** How many words are still to be checked. */
   words: number;
@@ -65,7 +72,7 @@ const matches = preparedByShape((plan: Plan, db, walk: Walk, dialect) => {
     .where(allOf(heldBy(plan, walk), upToEndOf(walk.prefix)))
     .where(sql<boolean>`(term, "customerId") > (${walk.key}, ${walk.id})`);
   const terms = plan.whole
-    ? ahead.where(allOf(...sieves.map(ids => sql`${unindexed(dialect, 'customerId')} in (${ids})`)))
+    ? ahead.where(allOf(...sieves.map(sieveOf)))
     : ahead.orderBy('term').orderBy('customerId').limit(FEW);
   const sameHolder = sql`(shelf.holder = ${walk.holder}) = (terms."holderHash" = ${walk.hash})`;
   // Folded words hold neither % nor _.
