@@ -174,3 +174,33 @@ test('a file that cannot be read is refused by its cause', async () => {
     expect(await ann.refusal(importApi.run, upload(bytes))).toBe(refusal);
   }
 });
+
+test.each([
+  [
+    ['03/04/2026', '21/03/2026'],
+    ['2026-04-03T09:00', '2026-03-21T09:00'],
+  ],
+  [
+    ['3/4/26 2:05 PM', '3/21/26 12:00 AM'],
+    ['2026-03-04T14:05', '2026-03-21T00:00'],
+  ],
+  [
+    ['03/04/2026', '21/03/2026', '03/22/2026'],
+    ['2026-03-21T09:00', '2026-03-22T09:00'],
+  ],
+  [
+    ['03/04/2026', '2026-03-21', '21/03/26'],
+    ['2026-04-03T09:00', '2026-03-21T09:00', '2026-03-21T09:00'],
+  ],
+  [['21/03/26', '13:00', '2026-03-21 24:00'], []],
+  [
+    ['46203', '46203.59375', '30-Jun-26'],
+    ['2026-06-30T09:00', '2026-06-30T14:15', '2026-06-30T09:00'],
+  ],
+])('in a column of %j, only what is certain is read', async (dates, expected) => {
+  const ann = await (await testServer()).person('Ann');
+  const file = ['Name,Next follow-up', ...dates.map((date, n) => `Lead ${n},${date}`)].join('\n');
+  const {sample, skipped} = await importFile(ann, file, {preview: true});
+  expect(sample.map(one => one.nextFollowUpAt.slice(0, 16))).toEqual(expected);
+  expect(skipped).toHaveLength(dates.length - expected.length);
+});

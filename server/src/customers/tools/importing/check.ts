@@ -1,9 +1,8 @@
-import moment from 'moment';
-import {date, email, instant, say, timeOfDay, wordedIn, type Text} from '@workplace/core';
-import {customerFields, MORNING, phoneKeyOf, searchTermsOf} from '@workplace/core/customers';
-import {instantAt, toIso} from '@workplace/core/time';
+import {email, say, wordedIn, type Text} from '@workplace/core';
+import {customerFields, phoneKeyOf, searchTermsOf} from '@workplace/core/customers';
 import type {Actor} from '../../../accounts/actor';
 import type {Checked} from '../../editing';
+import {instantOf} from './dates';
 import {TEXT_FIELDS, type Entry} from './entry';
 import {identityOf, type Identity} from './known';
 import {FIELD_NAMES, REASONS} from './reasons';
@@ -15,36 +14,6 @@ export interface Candidate extends Checked {
 
 /** From twelve digits a spreadsheet shows 4.41235E+11, and saving that again leaves 441235000000. */
 const ROUNDED = /^[+-]?\d(?:[.,]\d+)?e\+?\d+$|^\d{6}0{6,}$/i;
-const DATE_AND_TIME = /^(.{6,30}?)(?:[ T](\d\d?:\d\d)(?::\d\d)?)?$/;
-const DATE_FORMATS = [
-  'YYYY M D',
-  'D M YYYY',
-  'M D YYYY',
-  'D MMM YYYY',
-  'MMM D YYYY',
-  'D MMMM YYYY',
-  'MMMM D YYYY',
-];
-
-/** Null unless it can be read in just one way: 03/04/2026 is in March or April, by who wrote it. */
-function instantOf(text: string, zone: string): string | null {
-  const [, day = '', time = MORNING] = DATE_AND_TIME.exec(text) ?? [];
-  const words = day
-    .replace(/[-/., 年月日]+/g, ' ')
-    .replace(/\b0(?=\d\b)/g, '')
-    .trim();
-  const readings = new Set(
-    DATE_FORMATS.map(format => moment.utc(words, format, true))
-      .filter(reading => reading.isValid())
-      .map(reading => reading.format('YYYY-MM-DD')),
-  );
-  const on = readings.size === 1 && date.safeParse([...readings][0]).data;
-  const at = timeOfDay.safeParse(time.padStart(5, '0')).data;
-  if (on && at) {
-    return toIso(instantAt(on, at, zone));
-  }
-  return instant.safeParse(text).success ? toIso(Date.parse(text)) : null;
-}
 
 const oneLine = (text = ''): string =>
   text
@@ -65,7 +34,9 @@ export function checkEntry(entry: Entry, {language, region, timeZone}: Actor): C
   if (ROUNDED.test(phone)) {
     return about(REASONS.roundedPhone, phone);
   }
-  const nextFollowUpAt = entry.nextFollowUp ? instantOf(entry.nextFollowUp, timeZone) : undefined;
+  const nextFollowUpAt = entry.nextFollowUp
+    ? instantOf(entry.nextFollowUp, timeZone, entry.dateOrder)
+    : undefined;
   if (nextFollowUpAt === null) {
     return about(REASONS.unclearTime, entry.nextFollowUp);
   }

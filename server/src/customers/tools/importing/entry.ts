@@ -1,5 +1,6 @@
 import type {Text} from '@workplace/core';
 import {importRefusals, MAX_IMPORT_ROWS} from '@workplace/core/customers/tools';
+import type {DateOrder} from './dates';
 
 export const TEXT_FIELDS = ['name', 'org', 'title', 'phone', 'email', 'addressText'] as const;
 
@@ -9,6 +10,8 @@ export interface Entry extends Partial<Record<(typeof TEXT_FIELDS)[number], stri
   place: Text;
   tags?: string[];
   nextFollowUp?: string;
+  /** How its table writes dates, where that is certain. */
+  dateOrder?: DateOrder;
   /** Why it cannot be read at all. */
   fault?: Text;
 }

@@ -1,5 +1,6 @@
 import {fill} from '@workplace/core';
 import {clipped, MAX_TAGS_READ} from './bounds';
+import {orderOf} from './dates';
 import {addressLine, fullName, isOwnTag, withinLimit, type Contents, type Entry} from './entry';
 import {headingOf, type Column} from './headings';
 import {REASONS} from './reasons';
@@ -105,6 +106,8 @@ export function readTable(rows: readonly string[][], sheet?: string): Contents |
     const isRemark = (cells.length === 1 && headings.length > 1) || TOTAL.test(entry.name ?? '');
     return [isRemark ? {...entry, fault: REASONS.remark} : entry];
   });
+  const dateOrder = orderOf(entries.map(entry => entry.nextFollowUp ?? ''));
+  entries.forEach(entry => (entry.dateOrder = dateOrder));
   const unusedColumns = headings.filter(
     (text, column) =>
       isFilled(text) && !headingOf(text) && filled.some(cells => isFilled(cells[column])),
