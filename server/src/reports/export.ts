@@ -1,11 +1,11 @@
 import {setImmediate} from 'node:timers/promises';
 import {refuse, type Page, type Text} from '@workplace/core';
 import {periodAround, REPORT_TYPES, type Report, type ReportType} from '@workplace/core/reports';
-import {wallClock} from '@workplace/core/time';
+import {wallClock, type DateRange} from '@workplace/core/time';
 import {isMember, type Actor} from '../accounts/actor';
-import type {Exporter} from '../area';
+import type {Context} from '../area';
 import {paged} from '../db/paging';
-import type {Cell} from '../exports/sheet';
+import type {Cell, Sheet} from '../exports/sheet';
 import {showReports, visibleTo} from './queries';
 import type {ReportRow} from './tables';
 
@@ -43,7 +43,11 @@ const COLUMNS: [Text, (report: Report, actor: Actor) => Cell][] = [
 ];
 
 /** The reports that the actor may see and whose period has a day in the range. */
-export const exportReports: Exporter = async ({db}, actor, {from, to}) => {
+export async function* exportReports(
+  {db}: Context,
+  actor: Actor,
+  {from, to}: DateRange,
+): AsyncGenerator<Sheet> {
   if (!isMember(actor)) {
     throw refuse.noCompany();
   }
@@ -55,7 +59,8 @@ export const exportReports: Exporter = async ({db}, actor, {from, to}) => {
     .where(({eb, or}) =>
       or(starts.map(({type, start}) => eb('type', '=', type).and('periodStart', '>=', start))),
     );
-  const rows: Cell[][] = [];
+  const {language} = actor;
+  const headers = COLUMNS.map(([header]) => header[language]);
   let cursor: string | undefined;
   do {
     const page: Page<ReportRow> = await paged(inRange, cursor, {
@@ -65,12 +70,10 @@ export const exportReports: Exporter = async ({db}, actor, {from, to}) => {
       keyOf: row => [row.periodStart, row.id],
       size: BATCH,
     });
-    for (const report of await showReports(db, page.items)) {
-      rows.push(COLUMNS.map(([, cellOf]) => cellOf(report, actor)));
-    }
+    const reports = await showReports(db, page.items);
+    const rows = reports.map(report => COLUMNS.map(([, cellOf]) => cellOf(report, actor)));
+    yield {name: SHEET[language], headers, rows};
     cursor = page.nextCursor ?? undefined;
     await setImmediate();
   } while (cursor);
-  const {language} = actor;
-  return [{name: SHEET[language], headers: COLUMNS.map(([header]) => header[language]), rows}];
-};
+}
