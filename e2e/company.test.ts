@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
 import {accountsApi} from '@workplace/core/accounts';
 import {companiesApi} from '@workplace/core/companies';
-import {PNG, stage} from './support/stage';
+import {mailsTo, PNG, send, stage} from './support/stage';
 
 test('acceptance check 1: a new user creates a company and lands on Home as its admin', async () => {
   const phone = await (await stage()).open();
@@ -32,6 +32,23 @@ test('acceptance check 1: a new user creates a company and lands on Home as its 
   expect(await phone.page.getByRole('navigation').innerText()).toMatch(
     /Maya Ortiz\s+Northwind Tools\s+Admin/,
   );
+});
+
+test('someone whose codes a stranger has used up signs in with the spare code', async () => {
+  const server = await stage({}, 'serve');
+  const email = 'ann@example.com';
+  for (let count = 0; count < 10; count++) {
+    await send(server, accountsApi.requestCode, {body: {email}});
+  }
+  const mail = (await mailsTo(server, email, 10)).at(-1);
+  const phone = await server.open(undefined, {width: 360});
+  await phone.fill('Email', email);
+  await phone.tap('Send code');
+  await phone.see('Enter the 16-digit spare code');
+  await phone.fill('Code', /\d{4}( \d{4}){3}/.exec(mail.text)[0]);
+  await phone.shot('spare-code');
+  await phone.tap('Sign in');
+  await phone.see('Your name');
 });
 
 test('someone skips, joins later, is given a superior, and loses the company at once when removed', async () => {

@@ -22,11 +22,11 @@ const launch = () =>
 
 afterAll(async () => (await launching)?.close());
 
-/** The built server, as `workplace local` runs it, and browsers that share its clock. */
-export async function stage(env = {}) {
+/** The built server, as `workplace local` runs it unless told otherwise, and browsers that share its clock. */
+export async function stage(env = {}, command = 'local') {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'workplace-e2e-'));
   let shift = Date.parse(iso(START)) - Date.now();
-  const child = fork('dist/server/workplace.js', ['local'], {
+  const child = fork('dist/server/workplace.js', [command], {
     execArgv: ['--require', path.join(import.meta.dirname, 'clock.cjs')],
     env: {
       ...process.env,

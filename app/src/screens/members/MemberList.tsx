@@ -32,7 +32,6 @@ export function MemberList(): ReactNode {
             <Row
               icon="account-off-outline"
               title={t('members.removed.title')}
-              detail={t('members.removed.hint')}
               onPress={() => screens.navigate('RemovedPeople')}
             />
           ) : null}
