@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {open, rm, writeFile, type FileHandle} from 'node:fs/promises';
+import {open, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
+import type {MultipartFile} from '@fastify/multipart';
 import type {FastifyRequest} from 'fastify';
 import type {Refusal, Route} from '@workplace/core';
 import {mediaApi, mediaRefusals} from '@workplace/core/media';
@@ -24,11 +25,11 @@ const MEMORY_BYTES = 32 * MB;
 /** Room for a form's boundaries and headers. */
 const FORM_BYTES = 64 * 1024;
 
-/** Copies the form's file to `spool`, and returns its name. */
-async function receive(request: FastifyRequest, limit: number, spool: FileHandle): Promise<string> {
-  const tooLarge = (): Refusal => mediaRefusals.fileTooLarge({megabytes: limit / MB});
+const tooLarge = (limit: number): Refusal => mediaRefusals.fileTooLarge({megabytes: limit / MB});
+
+async function filePartOf(request: FastifyRequest, limit: number): Promise<MultipartFile> {
   if (Number(request.headers['content-length']) > limit + FORM_BYTES) {
-    throw tooLarge();
+    throw tooLarge(limit);
   }
   // The library's own error for a file that it cut short does not always fire, so it is not used.
   const options = {
@@ -39,14 +40,7 @@ async function receive(request: FastifyRequest, limit: number, spool: FileHandle
   if (!part) {
     throw mediaRefusals.noFile();
   }
-  await writeFile(spool, part.file).catch((error: NodeJS.ErrnoException) => {
-    // A full disk is our fault, and the app must try again; a broken form is the sender's.
-    throw error.syscall === 'write' ? error : mediaRefusals.noFile();
-  });
-  if (part.file.truncated) {
-    throw tooLarge();
-  }
-  return part.filename;
+  return part;
 }
 
 /** A file waits on disk while it arrives and until memory is free, so a slow sender holds up nobody. */
@@ -54,17 +48,25 @@ export function makeWithUpload(folder: string): WithUpload {
   const withMemory = budgetOf(MEMORY_BYTES);
   return async (request, route, work) => {
     const limit = route.uploadBytes ?? 0;
+    // First, since for a sender who has already gone this never returns.
+    const part = await filePartOf(request, limit);
     const file = path.join(folder, `${randomUUID()}.upload`);
     const spool = await open(file, 'wx+', 0o600);
     try {
       // The handle still works, and a crash leaves nothing behind.
       await rm(file);
-      const name = await receive(request, limit, spool);
+      await writeFile(spool, part.file).catch((error: NodeJS.ErrnoException) => {
+        // A full disk is our fault, and the app must try again; a broken form is the sender's.
+        throw error.syscall === 'write' ? error : mediaRefusals.noFile();
+      });
+      if (part.file.truncated) {
+        throw tooLarge(limit);
+      }
       const {size} = await spool.stat();
       // Media is stored as it is. Other files are parsed, and a small one may unpack to a large one.
       return await withMemory(route === mediaApi.upload ? size : limit, async () => {
         const {buffer: bytes} = await spool.read(Buffer.alloc(size), 0, size, 0);
-        return work({name, bytes});
+        return work({name: part.filename, bytes});
       });
     } finally {
       await spool.close();
