@@ -22,7 +22,6 @@ const userSchema = z.object({
   language: z.enum(LANGUAGES).nullable(),
   createdAt: z.string(),
 });
-export type User = z.infer<typeof userSchema>;
 
 export const meSchema = userSchema.extend({
   company: companySchema.nullable(),

@@ -13,7 +13,6 @@ export const exportRequestSchema = dateRange.safeExtend({
   kind: z.enum(EXPORT_KINDS),
   format: z.enum(EXPORT_FORMATS).default('xlsx'),
 });
-export type ExportRequest = z.infer<typeof exportRequestSchema>;
 
 export const exportsApi = routes({
   create: {
