@@ -104,7 +104,7 @@ test('a rule that nobody follows is retired, moves no figure, and comes back whe
   const isRetired = async () => (await admin.list(rulesApi.list))[1].retired;
   await ann.punch('in', '2026-06-02 10:30');
   await change(admin, params.id, from('10', 'Late', bo));
-  await remove(admin, bo);
+  await remove(bo, bo);
   expect(await admin.refusal(rulesApi.retire, {params})).toBe('409 stillFollowed');
   expect(await admin.refusal(rulesApi.retire, {params: {id: ruleId}})).toBe('409 defaultStays');
 
