@@ -245,6 +245,12 @@ test('poor accuracy warns, can be retried, and is flagged if sent anyway', async
   await phone.tap('Retry');
   await phone.see('known only to within 320 m');
   await phone.tap('Clock in');
+  await phone.see('so the punch will be flagged');
+  // What was accepted was the accuracy, so drifting outside meanwhile is asked about too.
+  await phone.moveTo(metresAway(500), 320);
+  await phone.page.getByText('300 m outside Office').waitFor();
+  await phone.tap('Clock in anyway');
+  await phone.see('You are 300 m outside Office');
   await phone.tap('Clock in anyway');
   await phone.see('Poor accuracy');
   await phone.see('Synced with the server');

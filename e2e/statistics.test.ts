@@ -158,7 +158,7 @@ test('an admin goes from a figure to its day, closes the month and receives the 
   await decide(admin, request);
   await desk.tap('Closing');
   await desk.tap('Next');
-  await desk.see(/It ends: Sat 1 Aug 01:30/);
+  await desk.see('It can be closed from Sat 1 Aug at 01:30');
   await desk.tap('Previous');
   await desk.tap('Close June 2026');
   await desk.tap('Close month');

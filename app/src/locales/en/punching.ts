@@ -43,7 +43,7 @@ export const punching = {
     unknown: 'Your position cannot be found. Check that location is on, or move nearer a window.',
   },
   map: {label: 'Map', empty: 'No place to show yet', north: 'N'},
-  distance: {metres: '{{value}} m', kilometres: '{{value}} km'},
+  distance: {metres: '{{value}}\u00a0m', kilometres: '{{value}}\u00a0km'},
   status: {
     normal: 'Normal',
     recorded: 'Recorded',
@@ -153,6 +153,7 @@ export const punching = {
     overtimeMin: 'Overtime',
   },
   rule: {
+    countsFor: 'Counts for {{day}}',
     title: 'Rule',
     hours: '{{from}}–{{to}}',
     overnight: '{{from}}–{{to}} next day',

@@ -150,7 +150,7 @@ export const statistics = {
     isClosed:
       'The figures are fixed. Later changes to members, rules or calendars do not move them.',
     over: 'The last work date is over',
-    endsAt: 'The last work date must be over. It ends: {{at}}',
+    endsAt: 'It can be closed from {{day}} at {{time}}, when its last work date ends',
     stillIn:
       'Someone is still clocked in on the last work date. It ends when they clock out, or by itself within 16 hours.',
     decided: 'All leave, trips and corrections are decided',

@@ -140,10 +140,11 @@ export const punching = {
     earlyMin: '早退',
     leaveMin: '请假',
     tripMin: '出差',
-    shortMin: '缺勤',
+    shortMin: '不足时长',
     overtimeMin: '加班',
   },
   rule: {
+    countsFor: '计入 {{day}}',
     title: '考勤规则',
     hours: '{{from}}–{{to}}',
     overnight: '{{from}}–次日 {{to}}',

@@ -41,7 +41,7 @@ export const rules = {
     office: {name: '办公室', hint: '周一至周五 09:00–18:00，含午休'},
     night: {name: '夜班', hint: '22:00 至次日 06:00'},
     field: {name: '外勤', hint: '白班，宽限更长，不限打卡地点'},
-    everyday: {name: '自由工时', hint: '只统计工时，不记迟到、早退和缺勤'},
+    everyday: {name: '自由工时', hint: '只统计工时，不记迟到、早退和旷工'},
   },
   list: {
     first: '设置第一条规则',
@@ -99,8 +99,8 @@ export const rules = {
   editor: {
     new: '新建规则',
     modeHints: {
-      fixed: '按上下班时间判定迟到、早退和缺勤。',
-      everyday: '只统计工时，不记迟到、早退和缺勤。',
+      fixed: '按上下班时间判定迟到、早退和旷工。',
+      everyday: '只统计工时，不记迟到、早退和旷工。',
     },
     times: {
       startTime: '上班',
@@ -172,7 +172,7 @@ export const rules = {
     figures: {
       lateCount: '迟到天数',
       earlyCount: '早退天数',
-      absentDays: '缺勤天数',
+      absentDays: '旷工天数',
       outsideCount: '范围外天数',
       missingCount: '缺卡次数',
       workedMin: '工时',
@@ -183,7 +183,7 @@ export const rules = {
     title: '考勤日历',
     entry: '节假日与补班日',
     next: '下一个：{{name}}，{{date}}',
-    noneAhead: '尚未安排。请添加，以免节假日被记为缺勤。',
+    noneAhead: '尚未安排。请添加，以免节假日被记为旷工。',
     companyHint: '点按日期，为全公司设置节假日或补班日。',
     ownHint: '“{{name}}”沿用公司日历。点按日期可仅为此规则设置。',
     everyday: '日常打卡没有应出勤日，这些日期不影响统计。',

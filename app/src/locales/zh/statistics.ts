@@ -144,7 +144,7 @@ export const statistics = {
     notReady: '本月暂时不能封账。',
     isClosed: '数据已固定，之后调整成员、规则或日历都不会影响本月。',
     over: '最后一个工作日已结束',
-    endsAt: '最后一个工作日将于 {{at}} 结束，之后才能封账',
+    endsAt: '最后一个工作日将于 {{day}} {{time}} 结束，之后才能封账',
     stillIn: '最后一个工作日仍有人未打下班卡。待其打卡后即可封账，最多等待 16 小时。',
     decided: '请假、出差和补卡申请均已处理',
     undecided_other: '还有 {{count}} 个申请未处理',

@@ -94,10 +94,12 @@ export function CheckIn({navigation}: ScreenProps<'CheckIn'>): ReactNode {
       </Card>
       {question && (
         <DoubtSheet
+          // A new doubt is a new question, which a double tap must not answer.
+          key={question.doubts.length}
           {...question}
           zone={day.workDate.timeZone}
           busy={busy}
-          onConfirm={() => clock(question.kind, true)}
+          onConfirm={() => clock(question.kind, question.doubts)}
           onRelocate={position.retry}
           onClose={dismiss}
         />

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {doubtsAbout, type ClockKind, type Doubt} from '@workplace/core/attendance';
+import {doubtsAbout, hasNewDoubt, type ClockKind, type Doubt} from '@workplace/core/attendance';
 import {useScreens} from 'lib/navigation';
 import {useAction} from 'lib/useAction';
 import type {Book} from 'services/attendance/ledger';
@@ -17,8 +17,8 @@ export interface Question {
 export interface Clocking {
   note: string;
   setNote(note: string): void;
-  /** Punches, or raises `question` unless the person is `sure`. */
-  clock(kind: ClockKind, sure?: boolean): Promise<void>;
+  /** Punches, or raises `question` unless the person has `accepted` its doubts. */
+  clock(kind: ClockKind, accepted?: Doubt[]): Promise<void>;
   busy: boolean;
   question: Question | undefined;
   dismiss(): void;
@@ -35,15 +35,15 @@ export function useClocking(book: Book, position: Watched): Clocking {
     saveDraft(DRAFT, text || null);
   }
 
-  const {run, busy} = useAction(async (kind: ClockKind, sure?: boolean) => {
+  const {run, busy} = useAction(async (kind: ClockKind, accepted?: Doubt[]) => {
     // The buttons are still in reach while the success screen slides over them.
     if (!screens.isFocused()) {
       return;
     }
     const tappedAt = Date.now();
     const fix = await position.current();
-    const doubts = sure ? [] : doubtsAbout(book, kind, countingTime(tappedAt), fix);
-    if (doubts.length > 0) {
+    const doubts = doubtsAbout(book, kind, countingTime(tappedAt), fix);
+    if (accepted ? hasNewDoubt(doubts, accepted) : doubts.length > 0) {
       setQuestion({kind, doubts});
       return;
     }

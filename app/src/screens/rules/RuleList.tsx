@@ -46,14 +46,18 @@ function RuleRow({rule}: {rule: RuleDetail}): ReactNode {
   );
 }
 
+const inListOrder = (a: RuleDetail, b: RuleDetail): number =>
+  Number(b.isDefault) - Number(a.isDefault) || versionOn(a).name.localeCompare(versionOn(b).name);
+
 export function RuleList(): ReactNode {
   const {t} = useTranslation();
   const screens = useScreens();
   const query = useRules();
   const [adding, setAdding] = useState(false);
   const [withRetired, setWithRetired] = useState(false);
-  const rules = query.data?.items.filter(rule => !rule.retired);
-  const retired = query.data?.items.filter(rule => rule.retired) ?? [];
+  const all = query.data && [...query.data.items].sort(inListOrder);
+  const rules = all?.filter(rule => !rule.retired);
+  const retired = all?.filter(rule => rule.retired) ?? [];
   const hasDefault = Boolean(rules?.some(rule => rule.isDefault));
   const start = (preset: RulePreset): void => {
     setAdding(false);

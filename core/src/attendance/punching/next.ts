@@ -53,6 +53,15 @@ export type Doubt =
   | {about: 'justPunched' | 'alreadyIn' | 'alreadyOut'; at: number}
   | {about: 'accuracy'; accuracyM: number};
 
+function aboutPosition(doubt: Doubt): string[] {
+  const about = doubt.about === 'reason' ? doubt.reason.exception : doubt.about;
+  return about === 'outside' || about === 'accuracy' ? [about] : [];
+}
+
+/** Whether the position has become doubtful in a way that the person was not asked about. */
+export const hasNewDoubt = (doubts: readonly Doubt[], asked: readonly Doubt[]): boolean =>
+  doubts.flatMap(aboutPosition).some(about => !asked.flatMap(aboutPosition).includes(about));
+
 /** Why to ask before clocking in or out. Being late is no such reason: asking only makes it later. */
 export function doubtsAbout(
   records: Records,

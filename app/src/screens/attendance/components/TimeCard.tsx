@@ -42,8 +42,10 @@ export function TimeCard({today, verdict}: {today: Today; verdict: Verdict}): Re
   const {timeZone, version} = day.workDate;
   const time = formatSeconds(now, timeZone);
   const elsewhere = time !== formatSeconds(now, deviceTimeZone());
+  const date = dateAt(now, timeZone);
   const rule = [
     version?.name,
+    day.date !== date && t('punching.rule.countsFor', {day: formatDay(day.date)}),
     dutyInWords(day, t),
     day.expected && version?.graceMin && t('punching.rule.grace', {minutes: version.graceMin}),
   ];
@@ -51,7 +53,7 @@ export function TimeCard({today, verdict}: {today: Today; verdict: Verdict}): Re
     <Card flush>
       <Stack gap={0.5} style={styles.clock}>
         <Text bold centered ink="accent">
-          {formatDay(dateAt(now, timeZone))}
+          {formatDay(date)}
           {elsewhere && ` · ${timeZone.replace(/_/g, ' ')}`}
         </Text>
         <Text bold centered size="figure">

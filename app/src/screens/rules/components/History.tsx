@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {
   inForce,
@@ -20,7 +21,7 @@ import {formatDay, formatMoment} from 'lib/format';
 import {useScreens} from 'lib/navigation';
 import {showToast} from 'lib/toast';
 import {withdrawVersion} from 'services/rules';
-import type {Tone} from 'theme';
+import {space, type Tone} from 'theme';
 import {useNames} from '../useNames';
 import {changesBetween, memberChanges, summaryOf, todayFor} from '../words';
 
@@ -81,7 +82,7 @@ function VersionRow({rule, version}: Props): ReactNode {
         })}
       </Text>
       {state === 'scheduled' && previous && (
-        <Stack row>
+        <Stack row style={styles.withdraw}>
           <Button
             danger
             kind="outlined"
@@ -119,3 +120,7 @@ export function History({rule}: {rule: RuleDetail}): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  withdraw: {marginTop: space(2)},
+});

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Figure, MonthStatus} from '@workplace/core/attendance';
-import {monthRange} from '@workplace/core/time';
+import {dateAt, monthRange} from '@workplace/core/time';
 import {Avatar} from 'components/Avatar';
 import {Card} from 'components/Card';
 import {Chip} from 'components/Chip';
@@ -9,7 +9,7 @@ import {Icon} from 'components/Icon';
 import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
-import {formatMoment} from 'lib/format';
+import {formatDay, formatMoment, formatTime} from 'lib/format';
 import {useScreens} from 'lib/navigation';
 import {useFlagged} from 'services/statistics';
 import {useZone} from 'store';
@@ -37,6 +37,7 @@ export function StateCard({status}: Props): ReactNode {
   const {t} = useTranslation();
   const zone = useZone();
   const {closed, over, pending, endsAt} = status;
+  const ends = {day: formatDay(dateAt(Date.parse(endsAt), zone)), time: formatTime(endsAt, zone)};
   const waitsFor = Date.parse(endsAt) > Date.now() ? 'endsAt' : 'stillIn';
   const count = pending.length;
   return (
@@ -54,12 +55,7 @@ export function StateCard({status}: Props): ReactNode {
       ) : (
         <>
           <Text>{t(`statistics.closing.${isReady(status) ? 'ready' : 'notReady'}`)}</Text>
-          <Condition
-            met={over}
-            text={t(`statistics.closing.${over ? 'over' : waitsFor}`, {
-              at: formatMoment(endsAt, zone),
-            })}
-          />
+          <Condition met={over} text={t(`statistics.closing.${over ? 'over' : waitsFor}`, ends)} />
           <Condition
             met={count === 0}
             text={

@@ -16,12 +16,14 @@ interface Props {
   onPress(): void;
 }
 
-/** The table's row on a phone: exceptions, and whatever figure it is sorted or filtered by. */
+/** The table's row on a phone: exceptions, time away, and whatever figure it is sorted or filtered by. */
 export function PersonRow({row, arrangement: {sortBy, only}, onPress}: Props): ReactNode {
   const {t} = useTranslation();
   const {totals} = row;
   const worked = formatDuration(totals.workedMin);
-  const figures = [...new Set([sortBy, only, ...EXCEPTION_FIGURES])].filter(
+  const figures = [
+    ...new Set([sortBy, only, ...EXCEPTION_FIGURES, 'leaveMin', 'tripMin'] as const),
+  ].filter(
     (figure): figure is Figure => figure !== 'name' && figure !== null && totals[figure] > 0,
   );
   return (
