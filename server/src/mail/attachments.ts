@@ -4,11 +4,7 @@ import {Readable} from 'node:stream';
 import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {DAY} from '@workplace/core/time';
 import type {Context} from '../area';
-import {readWhole} from '../media/store';
 import {queueMail, type Attachment, type Mail} from './queue';
-
-/** Encoding this much takes about a millisecond. */
-const SLICE_BYTES = 128 * 1024;
 
 export async function mailFiles(
   {db, files}: Context,
@@ -34,10 +30,11 @@ export async function mailFiles(
   });
 }
 
-async function* slicesOf(bytes: Buffer): AsyncGenerator<Buffer> {
-  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
+/** Encoding a whole file at once would hold up other requests. */
+async function* paced(chunks: Buffer[]): AsyncGenerator<Buffer> {
+  for (const chunk of chunks) {
     await letOthersRun();
-    yield bytes.subarray(start, start + SLICE_BYTES);
+    yield chunk;
   }
 }
 
@@ -49,9 +46,10 @@ export async function opened(
   if ('content' in attachment) {
     return attachment;
   }
-  const bytes = await readWhole(files, attachment.mediaId);
-  if (!bytes) {
+  const stream = await files.open(attachment.mediaId);
+  if (!stream) {
     throw new Error(`The media store has no file ${attachment.mediaId}`);
   }
-  return {filename: attachment.filename, content: Readable.from(slicesOf(bytes))};
+  // Read to its end now, so that a mail server that fails leaves no file open.
+  return {filename: attachment.filename, content: Readable.from(paced(await stream.toArray()))};
 }

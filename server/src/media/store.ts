@@ -2,7 +2,6 @@ import {randomUUID} from 'node:crypto';
 import {mkdir, open, rename, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {Readable} from 'node:stream';
-import {buffer} from 'node:stream/consumers';
 import type {ReadableStream} from 'node:stream/web';
 import {MINUTE} from '@workplace/core/time';
 import {SetupError, type Bucket, type Settings} from '../settings';
@@ -18,7 +17,7 @@ export interface FileStore {
 
 export async function readWhole(files: FileStore, id: string): Promise<Buffer | undefined> {
   const stream = await files.open(id);
-  return stream && buffer(stream);
+  return stream && Buffer.concat(await stream.toArray());
 }
 
 /** Writes a file that is either whole or absent. */
