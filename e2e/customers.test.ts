@@ -244,7 +244,7 @@ test("a duplicate is warned of and can be saved, and an edit keeps a colleague's
   await phone.tap('Cancel');
   await phone.tap('Save');
   await phone.tap('Save anyway');
-  await phone.see('Every 2 weeks, counted from the last contact');
+  await phone.see('Every 2 weeks, starting when you next log a contact');
   await phone.tap('Edit');
   await phone.see('Edit customer');
 
@@ -287,4 +287,43 @@ test('in Chinese on a small phone, a call is one tap and is offered for the log'
   await check(phone, 'zh-log');
   await phone.tap('保存');
   await expect.poll(() => logOf(ann, li)).toMatchObject([{method: 'call'}]);
+});
+
+test('a customer added offline is checked, logged and planned, and arrives whole', async () => {
+  const {server, ann} = await office();
+  await add(ann, {...DANA, scope: 'company'});
+  const phone = await server.open(ann);
+  await phone.menu('Customers');
+  await phone.tap('Company');
+  await phone.see('1 customer');
+  await phone.goOffline();
+  await phone.tap('Add customer');
+  await phone.fill('Name', 'Eli Stone');
+  await phone.fill('Phone', '+44 20 7946 0123');
+  await phone.tap('In an hour');
+  await phone.tap('Save');
+  await phone.see('Dana Reed already has this phone number.');
+  await phone.tap('Cancel');
+  await phone.fill('Phone', '020 7946 0124');
+  await phone.tap('Save');
+  await phone.see('this number cannot be checked');
+  await phone.tap('Save anyway');
+  await phone.see('Saved on this device');
+  await phone.see('Today 13:00');
+  await phone.tap('Log follow-up');
+  await phone.fill('Note', 'Met at the fair');
+  await phone.tap('Next Monday');
+  await phone.tap('Save');
+  await phone.see('pending sync');
+  await phone.page.reload();
+  await phone.see('Met at the fair');
+  await check(phone, 'unsent');
+
+  await server.at('2026-06-01 15:00');
+  await phone.goOnline();
+  await phone.seeNo('Saved on this device');
+  await phone.seeNo('pending sync');
+  expect(await ann.list(api.list, {query: {q: 'eli'}})).toMatchObject([
+    {scope: 'company', lastNote: 'Met at the fair', nextFollowUpAt: iso('2026-06-08 09:00')},
+  ]);
 });

@@ -1,4 +1,5 @@
 export * from './api';
+export * from './blank';
 export * from './choices';
 export * from './customer';
 export * from './phone';

@@ -3,8 +3,8 @@ import {refuse, type ParsedOf} from '@workplace/core';
 import {
   afterCadence,
   afterChoice,
+  blankCustomer,
   customerRefusals,
-  emptyPlan,
   phoneKeyOf,
   rightsOver,
   searchTermsOf,
@@ -21,6 +21,7 @@ import {createOnce} from '../db/records';
 import {changeCustomer, findCustomer, lockCustomer} from './access';
 import {tellAssignee} from './assignment';
 import {refuseDuplicate} from './duplicates';
+import {actOf} from './followUps';
 import {announceCustomers, deleteCustomer, insertCustomers, type Arrival} from './store';
 
 type NewCustomer = ParsedOf<typeof customersApi.create>['body'];
@@ -73,32 +74,8 @@ async function edited(
   }
   return edit.nextFollowUpAt === undefined || (!edit.nextFollowUpAt && !before.nextFollowUpAt)
     ? customer
-    : afterChoice(customer, edit.nextFollowUpAt, {at: Date.now(), zone: actor.timeZone});
+    : afterChoice(customer, edit.nextFollowUpAt, actOf(actor));
 }
-
-/** A customer with nothing but a name, held by the actor. */
-const blankCustomer = (actor: Actor, id: string, scope: Scope, name: string): Customer => ({
-  id,
-  scope,
-  companyId: scope === 'company' ? actor.companyId : null,
-  ownerId: actor.userId,
-  managerIds: [],
-  name,
-  org: null,
-  title: null,
-  phone: null,
-  phoneKey: null,
-  email: null,
-  addressText: null,
-  tags: [],
-  status: 'active',
-  reservedAt: null,
-  createdBy: actor.userId,
-  createdAt: toIso(Date.now()),
-  version: 1,
-  // Last, since V8 is slow to add many fields to a copy.
-  ...emptyPlan(actor.timeZone),
-});
 
 /** A new customer's fields, with what follows from them. */
 export interface Checked {
@@ -119,7 +96,7 @@ export async function addCustomers(
   }
   const arrivals: Arrival[] = [];
   for (const {fields, phoneKey, terms} of many) {
-    const blank = blankCustomer(actor, randomUUID(), scope, fields.name);
+    const blank = blankCustomer(actor, actOf(actor), {id: randomUUID(), scope, name: fields.name});
     const withPhone = {...blank, phone: fields.phone || null, phoneKey};
     arrivals.push({after: await edited(tx, actor, withPhone, fields), terms});
   }
@@ -142,7 +119,7 @@ async function addCustomer(
     }
     await requireMembers(tx, actor.companyId, ownerId ? [ownerId] : []);
   }
-  const blank = {...blankCustomer(actor, id, scope, fields.name), ownerId};
+  const blank = {...blankCustomer(actor, actOf(actor), {id, scope, name: fields.name}), ownerId};
   const customer = await edited(tx, actor, blank, fields);
   await insertCustomers(tx, [{after: customer, terms: searchTermsOf(customer)}]);
   return customer;

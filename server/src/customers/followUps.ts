@@ -23,7 +23,7 @@ import type {FollowUpRow} from './tables';
 type Api = typeof customersApi;
 
 /** A device whose clock is fast cannot act in the future, where nobody could overrule it. */
-const actOf = (actor: Actor, at: string | undefined): Act => ({
+export const actOf = (actor: Actor, at?: string): Act => ({
   at: Math.min(at ? Date.parse(at) : Infinity, Date.now()),
   zone: actor.timeZone,
 });

@@ -6,6 +6,11 @@ export const customers = {
   snooze: 'Snooze',
   notice: 'Time to follow up',
   searchHint: 'Name, organisation, phone or tag',
+  count_one: '1 customer',
+  count_other: '{{count, number}} customers',
+  lastContact: 'Last contact {{date}}',
+  neverContacted: 'Added {{date}}, no contact yet',
+  unsent: 'Saved on this device, and sent when you are online. You can log and plan meanwhile.',
   gone: 'This customer is not available',
   goneHint: 'It was deleted or given to someone else.',
   lists: {mine: 'Mine', company: 'Company', reserve: 'Reserve'},
@@ -43,6 +48,8 @@ export const customers = {
     assignee: 'Assigned to',
     discard: 'Discard changes',
     duplicate: 'Possible duplicate',
+    unchecked:
+      'Without a connection, this number cannot be checked against all the other customers.',
     saveAnyway: 'Save anyway',
     unread: "Couldn't read card. Type the details, or go back and scan it again.",
     checkCard: 'Check these details against the card before you save.',
@@ -76,6 +83,8 @@ export const customers = {
   cadence: {
     label: 'Repeat',
     summary: '{{every}}, counted from the last contact',
+    waiting: '{{every}}, starting when you next log a contact',
+    each: {day: 'Every day', week: 'Every week', month: 'Every month'},
     units: {none: 'Never', day: 'Days', week: 'Weeks', month: 'Months'},
     count: {
       day: 'Days between contacts',
@@ -83,12 +92,9 @@ export const customers = {
       month: 'Months between contacts',
     },
     every: {
-      day_one: 'Every day',
-      day_other: 'Every {{count}} days',
-      week_one: 'Every week',
-      week_other: 'Every {{count}} weeks',
-      month_one: 'Every month',
-      month_other: 'Every {{count}} months',
+      day: 'Every {{count}} days',
+      week: 'Every {{count}} weeks',
+      month: 'Every {{count}} months',
     },
   },
   overdue: {

@@ -6,6 +6,7 @@ import {Button} from 'components/Button';
 import {Notice} from 'components/Notice';
 import {Screen} from 'layouts/Screen';
 import {useScreens, type ScreenProps} from 'lib/navigation';
+import {isUnsent} from 'services/customers';
 import {CustomerFacts, CustomerSummary} from './components/CustomerCards';
 import {FollowUpSheets, type OpenSheet} from './components/FollowUpSheets';
 import {ManageButtons, RestoreButton} from './components/ManageButtons';
@@ -42,11 +43,12 @@ function CustomerScreen({customer, query}: {customer: Customer; query: Fetching}
       {!active && (
         <Notice icon="archive-outline" tone="neutral" text={t('customers.reserve.notice')} />
       )}
+      {isUnsent(customer) && <Notice icon="cloud-upload-outline" text={t('customers.unsent')} />}
       <CustomerSummary customer={customer} onOpen={setSheet} />
       {active && <NextTimeCard customer={customer} onOpen={setSheet} />}
       <CustomerFacts customer={customer} />
       <Timeline customerId={customer.id} />
-      <ManageButtons customer={customer} />
+      {!isUnsent(customer) && <ManageButtons customer={customer} />}
       {sheet && (
         <FollowUpSheets {...sheet} customer={customer} onClose={() => setSheet(undefined)} />
       )}

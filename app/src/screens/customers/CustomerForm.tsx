@@ -120,7 +120,7 @@ function NewCustomer({scope = 'personal', unread, ...card}: CustomerFormParams):
       }
       save={async ({ownerId, managerIds, ...fields}, id) => {
         const holders = fields.scope === 'company' ? {ownerId} : {managerIds};
-        await createCustomer({...fields, ...holders, id});
+        await createCustomer(me, {...fields, ...holders, id});
         screens.replace('Customer', {id});
       }}
     />

@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {CUSTOMER_LISTS, type CustomerList as List} from '@workplace/core/customers';
 import {Button} from 'components/Button';
@@ -6,11 +7,13 @@ import type {EmptyStateProps} from 'components/EmptyState';
 import {toggled} from 'components/fields/field';
 import {Stack} from 'components/Stack';
 import {Tabs} from 'components/Tabs';
+import {Text} from 'components/Text';
 import {ListScreen} from 'layouts/ListScreen';
 import {useScreens} from 'lib/navigation';
 import {useNow} from 'lib/useNow';
 import {useCustomerList, type CustomerView} from 'services/customers';
 import {useMe} from 'store';
+import {space} from 'theme';
 import {AssignSheet} from './components/AssignSheet';
 import {CustomerRow} from './components/CustomerRow';
 import {ListControls} from './components/ListControls';
@@ -29,7 +32,7 @@ export function CustomerList(): ReactNode {
   const [assigning, setAssigning] = useState(false);
   const {list, filter} = view;
   const q = view.q.trim();
-  const {items, query} = useCustomerList({list, q, filter});
+  const {items, whole, query} = useCustomerList({list, q, filter});
   const tools = useToolActions(list === 'company' ? 'company' : 'personal');
   const lists = CUSTOMER_LISTS.filter(one => one !== 'company' || me.company);
 
@@ -99,6 +102,13 @@ export function CustomerList(): ReactNode {
           </Stack>
         )
       }
+      header={
+        whole && items?.length ? (
+          <Text size="small" ink="muted" style={styles.count}>
+            {t('customers.count', {count: items.length})}
+          </Text>
+        ) : null
+      }
       items={items}
       keyOf={customer => customer.id}
       empty={empty}
@@ -107,6 +117,7 @@ export function CustomerList(): ReactNode {
           customer={customer}
           now={now}
           list={list}
+          filter={filter}
           owner={customer.ownerId === me.id ? undefined : nameOf(customer.ownerId)}
           selected={chosen?.includes(customer.id)}
           onPress={() =>
@@ -127,3 +138,7 @@ export function CustomerList(): ReactNode {
     </ListScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  count: {paddingHorizontal: space(4), paddingBottom: space(1)},
+});

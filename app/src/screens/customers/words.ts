@@ -16,7 +16,9 @@ export function formatOverdue(dueAt: string, now: number): string {
 }
 
 export const formatCadence = ({every, unit}: Cadence): string =>
-  t(`customers.cadence.every.${unit}`, {count: every});
+  every === 1
+    ? t(`customers.cadence.each.${unit}`)
+    : t(`customers.cadence.every.${unit}`, {count: every});
 
 /** A sentence on what a next time will mean. */
 export function formatOutcome(next: string | null | undefined, zone: string): string {

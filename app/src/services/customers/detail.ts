@@ -6,12 +6,13 @@ import {useQueued} from 'services/queue';
 import {useMe} from 'store';
 import {newestFirst, useOnDevice} from './device';
 import {queuedLog, useAfterQueue} from './queued';
+import {useCopies} from './unsent';
 
 /** One customer: from the device if it is the user's own, else from the server. */
 export function useCustomer(id: string): {customer: Customer | undefined; query: UseQueryResult} {
   const device = useOnDevice();
   const afterQueue = useAfterQueue();
-  const copy = device.data?.copies[id];
+  const copy = useCopies()?.[id];
   const remote = useReply('customer', customersApi.get, {params: {id}}, {enabled: !copy});
   const stored = copy?.customer ?? remote.data;
   return {customer: stored && afterQueue(stored), query: copy ? device : remote};
@@ -30,7 +31,7 @@ export interface CustomerLog {
 /** Newest first, with the entries that wait in the queue. */
 export function useCustomerLog(customerId: string): CustomerLog {
   const me = useMe();
-  const recent = useOnDevice().data?.copies[customerId]?.log;
+  const recent = useCopies()?.[customerId]?.log;
   const [expanded, setExpanded] = useState(false);
   const enabled = expanded || !recent;
   const {items, query} = usePages(

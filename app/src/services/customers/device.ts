@@ -36,7 +36,9 @@ export const batchesOf = (ids: readonly string[]): string[][] =>
     ids.slice(index * MAX_AT_ONCE, (index + 1) * MAX_AT_ONCE),
   );
 
-const held = (): OnDevice['copies'] => queryClient.getQueryData<OnDevice>(KEY)?.copies ?? {};
+export const onDevice = (): OnDevice | undefined => queryClient.getQueryData<OnDevice>(KEY);
+
+const held = (): OnDevice['copies'] => onDevice()?.copies ?? {};
 
 /** Fetches only what has changed. Whatever the server no longer lists leaves the device. */
 async function bringUpToDate(): Promise<OnDevice> {
@@ -92,5 +94,3 @@ export const newestFirst = <Entry extends FollowUp>(entries: readonly Entry[]): 
   [...new Map(entries.map(entry => [entry.id, entry])).values()].sort(
     (a, b) => Date.parse(b.at) - Date.parse(a.at),
   );
-
-export const nameOnDevice = (id: string): string | undefined => held()[id]?.customer.name;

@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   customersApi,
   isListed,
@@ -6,7 +7,6 @@ import {
   passesFilter,
   searchOf,
   searchTermsOf,
-  sortNameOf,
   type Customer,
   type CustomerFilter,
   type CustomerList,
@@ -31,14 +31,30 @@ function termsOf(customer: Customer): string[] {
   return terms;
 }
 
-const byName = (customers: readonly Customer[]): Customer[] =>
-  customers
-    .map(customer => ({customer, key: `${sortNameOf(customer.name)}\0${customer.id}`}))
-    .sort((a, b) => (a.key < b.key ? -1 : 1))
-    .map(({customer}) => customer);
+/** As the reader's language sorts, so Chinese names go by pinyin. */
+function useByName(customers: readonly Customer[] | undefined): Customer[] | undefined {
+  const {language} = useTranslation().i18n;
+  // Collating is slow on a phone, so it is done again only when a name changes.
+  const names = useMemo(
+    () => [...new Set(customers?.map(({name}) => name))].sort().join('\0'),
+    [customers],
+  );
+  const places = useMemo(() => {
+    const sorted = names.split('\0').sort(new Intl.Collator(language).compare);
+    return new Map(sorted.map((name, place) => [name, place]));
+  }, [language, names]);
+  return useMemo(() => {
+    const placeOf = ({name}: Customer): number => places.get(name) ?? 0;
+    return (
+      customers && [...customers].sort((a, b) => placeOf(a) - placeOf(b) || (a.id < b.id ? -1 : 1))
+    );
+  }, [customers, places]);
+}
 
 interface Listing {
   items: Customer[] | undefined;
+  /** Whether `items` are all that there are. */
+  whole: boolean;
   query: Pages<Customer>['query'] | OwnCustomers['query'];
 }
 
@@ -56,7 +72,7 @@ export function useCustomerList({list, q, filter}: CustomerView): Listing {
     {query: {list, filter, q: q || undefined}},
     {enabled: !allHere, keepPrevious: true},
   );
-  const sorted = useMemo(() => own.customers && byName(own.customers), [own.customers]);
+  const sorted = useByName(own.customers);
   const fromDevice = allHere || (pages.query.isError && !pages.items);
   const items = useMemo(() => {
     const search = searchOf(q);
@@ -69,9 +85,10 @@ export function useCustomerList({list, q, filter}: CustomerView): Listing {
     );
   }, [afterQueue, filter, fromDevice, list, now, pages.items, q, sorted, viewer]);
   if (allHere) {
-    return {items, query: own.query};
+    return {items, whole: true, query: own.query};
   }
   // The last view's rows may stand in while this one loads, but must not pass for "none".
   const loading = pages.query.isPlaceholderData && items?.length === 0;
-  return {items: loading ? undefined : items, query: pages.query};
+  const whole = pages.query.isSuccess && !pages.query.isPlaceholderData && !pages.query.hasNextPage;
+  return {items: loading ? undefined : items, whole, query: pages.query};
 }

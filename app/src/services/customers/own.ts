@@ -13,6 +13,7 @@ import type {Reminder} from '@workplace/core/home';
 import {useMe} from 'store';
 import {useOnDevice, viewerOf, type OnDevice} from './device';
 import {useAfterQueue} from './queued';
+import {useCopies} from './unsent';
 
 export function useViewer(): Viewer {
   const me = useMe();
@@ -28,10 +29,11 @@ export interface OwnCustomers {
 /** The customers that the user holds or is reminded of, with what waits in the queue applied. */
 export function useOwnCustomers(): OwnCustomers {
   const query = useOnDevice();
+  const copies = useCopies();
   const afterQueue = useAfterQueue();
   const customers = useMemo(
-    () => query.data && Object.values(query.data.copies).map(copy => afterQueue(copy.customer)),
-    [query.data, afterQueue],
+    () => copies && Object.values(copies).map(copy => afterQueue(copy.customer)),
+    [copies, afterQueue],
   );
   return {customers, query};
 }

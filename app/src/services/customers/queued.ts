@@ -13,7 +13,11 @@ import {t} from 'locales';
 import {serverClockOffset} from 'services/api/serverClock';
 import {enqueue, useQueued, type QueuedKind} from 'services/queue';
 import {useZone} from 'store';
-import {keepCustomer, nameOnDevice} from './device';
+import {keepCustomer, onDevice} from './device';
+import {queuedCustomer, unsentCustomers} from './unsent';
+
+const nameOnDevice = (id: string): string | undefined =>
+  (onDevice()?.copies[id]?.customer ?? unsentCustomers().find(one => one.id === id))?.name;
 
 const about = (customerId: string, what: string): string =>
   [nameOnDevice(customerId), what].filter(Boolean).join(' · ');
@@ -42,7 +46,12 @@ const queuedTime: QueuedKind<typeof customersApi.plan> = {
   delivered: customer => keepCustomer(customer),
 };
 
-export const queuedCustomerWrites: QueuedKind[] = [queuedLog, queuedSnooze, queuedTime];
+export const queuedCustomerWrites: QueuedKind[] = [
+  queuedCustomer,
+  queuedLog,
+  queuedSnooze,
+  queuedTime,
+];
 
 /** Now, and in any case after all that the user sees of this customer, even on a slow clock. */
 export function actingTime({decidedAt, lastContactAt}: Customer): number {

@@ -9,9 +9,6 @@ function kept(customer: Customer): Customer {
   return customer;
 }
 
-export const createCustomer = (body: InputOf<typeof api.create>['body']): Promise<Customer> =>
-  write('customer', api.create, {body}).then(kept);
-
 export const updateCustomer = (
   id: string,
   body: InputOf<typeof api.update>['body'],

@@ -1,19 +1,30 @@
 import type {ComponentProps, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {passesFilter, type Customer, type CustomerList} from '@workplace/core/customers';
+import {
+  passesFilter,
+  quietSince,
+  type Customer,
+  type CustomerFilter,
+  type CustomerList,
+} from '@workplace/core/customers';
+import {dateAt} from '@workplace/core/time';
 import {Avatar} from 'components/Avatar';
 import {Chip} from 'components/Chip';
 import {Icon} from 'components/Icon';
 import {Row} from 'components/Row';
-import {formatMoment} from 'lib/format';
+import {Text} from 'components/Text';
+import {formatDate, formatMoment} from 'lib/format';
 import {t as word} from 'locales';
+import {isUnsent} from 'services/customers';
 import {useZone} from 'store';
 import {colors, space} from 'theme';
+import {formatOverdue} from '../words';
 
 interface Props {
   customer: Customer;
   list: CustomerList;
+  filter: CustomerFilter | undefined;
   now: number;
   /** The colleague who holds it, if that is not the user. */
   owner: string | undefined;
@@ -22,12 +33,15 @@ interface Props {
   onPress(): void;
 }
 
-/** The one thing about a customer that most needs saying. */
-function chipOf({customer, list, now}: Props): ComponentProps<typeof Chip> | undefined {
-  if (passesFilter(customer, 'due', now)) {
+/** The one thing about a customer that most needs saying, and that the filter does not. */
+function chipOf({customer, list, filter, now}: Props): ComponentProps<typeof Chip> | undefined {
+  if (isUnsent(customer)) {
+    return {tone: 'info', label: word('common.queue.pending')};
+  }
+  if (filter !== 'due' && passesFilter(customer, 'due', now)) {
     return {tone: 'bad', label: word('customers.filters.due')};
   }
-  if (passesFilter(customer, 'cold', now)) {
+  if (filter !== 'cold' && passesFilter(customer, 'cold', now)) {
     return {tone: 'info', label: word('customers.filters.cold')};
   }
   if (customer.scope === 'company' && list !== 'company') {
@@ -37,11 +51,12 @@ function chipOf({customer, list, now}: Props): ComponentProps<typeof Chip> | und
 }
 
 export function CustomerRow(props: Props): ReactNode {
-  const {customer, owner, selected, onPress} = props;
+  const {customer, filter, now, owner, selected, onPress} = props;
   const {t} = useTranslation();
   const zone = useZone();
   const chip = chipOf(props);
-  const {name, org, phone, ownerId, status, nextFollowUpAt} = customer;
+  const {name, org, phone, ownerId, status, lastContactAt} = customer;
+  const next = status === 'active' ? customer.nextFollowUpAt : null;
   const holder = ownerId ? owner : t('customers.assign.nobody');
   return (
     <Row
@@ -63,10 +78,17 @@ export function CustomerRow(props: Props): ReactNode {
       }
       title={name}
       detail={[org ?? phone, holder].filter(Boolean).join(' · ')}
-      date={status === 'active' && nextFollowUpAt ? formatMoment(nextFollowUpAt, zone) : null}
+      date={next && (filter === 'due' ? formatOverdue(next, now) : formatMoment(next, zone))}
       trailing={chip && <Chip {...chip} />}
-      onPress={onPress}
-    />
+      onPress={onPress}>
+      {!next && (lastContactAt || filter) && (
+        <Text ink="muted">
+          {t(lastContactAt ? 'customers.lastContact' : 'customers.neverContacted', {
+            date: formatDate(dateAt(quietSince(customer), zone)),
+          })}
+        </Text>
+      )}
+    </Row>
   );
 }
 

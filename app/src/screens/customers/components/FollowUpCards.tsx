@@ -39,8 +39,10 @@ function FollowUpRow({customer, now, onOpen}: Shared & {customer: Planned}): Rea
       <Tap style={styles.summary} onPress={() => screens.navigate('Customer', {id})}>
         <Avatar name={name} />
         <Stack grow gap={0.5}>
-          <Text bold size="medium" numberOfLines={1}>
-            {name}
+          <Text numberOfLines={1} size="medium">
+            <Text bold size="medium">
+              {name}
+            </Text>
             {org ? <Text ink="muted">{` · ${org}`}</Text> : null}
           </Text>
           <Text ink="accent">

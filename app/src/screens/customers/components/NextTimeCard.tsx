@@ -41,7 +41,11 @@ export function NextTimeCard({
           {next ? formatMoment(next, zone) : t('customers.next.none')}
         </Text>
         {cadence && (
-          <Text ink="muted">{t('customers.cadence.summary', {every: formatCadence(cadence)})}</Text>
+          <Text ink="muted">
+            {t(next ? 'customers.cadence.summary' : 'customers.cadence.waiting', {
+              every: formatCadence(cadence),
+            })}
+          </Text>
         )}
       </Stack>
       <Stack row>

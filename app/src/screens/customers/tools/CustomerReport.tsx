@@ -48,9 +48,11 @@ export function CustomerReport({route}: ScreenProps<'CustomerReport'>): ReactNod
         <Awaiting query={query} />
       )}
       <ReportWeekday />
-      <Text size="small" ink="muted">
-        {t('customerTools.report.key')}
-      </Text>
+      {own && (
+        <Text size="small" ink="muted">
+          {t('customerTools.report.key')}
+        </Text>
+      )}
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ const remarkRow = ({place, name, reason}: ImportRemark, index: number): ReactNod
   </Row>
 );
 
-/** What an import would do or, once `finished`, what it left undone. */
+/** What an import leaves out, first, and until it has `finished`, whom it would add. */
 export function ImportOutcome({
   result,
   finished,
@@ -36,23 +36,6 @@ export function ImportOutcome({
     (unusedColumns.length > COLUMNS_NAMED ? '…' : '');
   return (
     <>
-      {!finished && (
-        <GrowingList
-          title={t('customerTools.import.new')}
-          tone="good"
-          items={sample}
-          count={created}
-          renderItem={({name, org, title, phone, email, nextFollowUpAt}, index) => (
-            <Row
-              key={index}
-              leading={<Avatar name={name} />}
-              title={name}
-              detail={[joined(org, title), joined(phone, email)].filter(Boolean).join('\n')}
-              date={nextFollowUpAt && formatMoment(nextFollowUpAt, zone)}
-            />
-          )}
-        />
-      )}
       <GrowingList
         title={t('customerTools.import.skipped')}
         tone="bad"
@@ -68,6 +51,26 @@ export function ImportOutcome({
       {columns ? (
         <Notice tone="neutral" text={t('customerTools.import.unused', {columns})} />
       ) : null}
+      {!finished && (
+        <GrowingList
+          title={t('customerTools.import.new')}
+          tone="good"
+          items={sample}
+          count={created}
+          renderItem={({name, org, title, phone, email, nextFollowUpAt}, index) => (
+            <Row
+              key={index}
+              leading={<Avatar name={name} />}
+              title={name}
+              detail={joined(org, title)}>
+              {phone || email ? <Text ink="muted">{joined(phone, email)}</Text> : null}
+              {nextFollowUpAt ? (
+                <Text ink="accent">{formatMoment(nextFollowUpAt, zone)}</Text>
+              ) : null}
+            </Row>
+          )}
+        />
+      )}
     </>
   );
 }
