@@ -77,6 +77,12 @@ async function edited(
     : afterChoice(customer, edit.nextFollowUpAt, actOf(actor));
 }
 
+/** A UUID of version 7. Starting with the time, many of them share the pages of an index. */
+function risingId(): string {
+  const time = Date.now().toString(16).padStart(12, '0');
+  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
+}
+
 /** A new customer's fields, with what follows from them. */
 export interface Checked {
   fields: CustomerFields;
@@ -96,7 +102,7 @@ export async function addCustomers(
   }
   const arrivals: Arrival[] = [];
   for (const {fields, phoneKey, terms} of many) {
-    const blank = blankCustomer(actor, actOf(actor), {id: randomUUID(), scope, name: fields.name});
+    const blank = blankCustomer(actor, actOf(actor), {id: risingId(), scope, name: fields.name});
     const withPhone = {...blank, phone: fields.phone || null, phoneKey};
     arrivals.push({after: await edited(tx, actor, withPhone, fields), terms});
   }

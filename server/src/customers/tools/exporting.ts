@@ -1,10 +1,10 @@
 import {setImmediate} from 'node:timers/promises';
-import type {Text} from '@workplace/core';
+import type {Page, Text} from '@workplace/core';
 import type {Method} from '@workplace/core/customers';
 import {wallClock, type DateRange} from '@workplace/core/time';
 import type {Actor} from '../../accounts/actor';
 import {peopleNamed} from '../../accounts/users';
-import type {Reader} from '../../db/database';
+import type {Database, Reader} from '../../db/database';
 import {paged} from '../../db/paging';
 import type {Cell, Sheet} from '../../exports/sheet';
 import {adminShelves, userShelf} from '../shelves';
@@ -94,21 +94,28 @@ async function* exportable(reader: Reader, actor: Actor): AsyncGenerator<Exporte
         .where('holder', '=', holder)
         .where('shelf.status', '=', status)
         .where('scope', '=', scope);
-      let cursor: string | undefined;
-      do {
-        const page = await paged(rows, cursor, {
+      const read = (cursor?: string): Promise<Page<Exported>> => {
+        const page = paged(rows, cursor, {
           by: ['shelf.sortName', 'shelf.customerId'],
           type: 'text',
           direction: 'asc',
           keyOf: row => [row.sortName, row.id],
           size: BATCH,
         });
-        if (page.items.length > 0) {
-          yield page.items;
+        // Nobody waits for it if the export is given up meanwhile.
+        page.catch(() => {});
+        return page;
+      };
+      // The next batch is read while this one is written.
+      let coming: Promise<Page<Exported>> | undefined = read();
+      while (coming) {
+        const {items, nextCursor}: Page<Exported> = await coming;
+        coming = nextCursor ? read(nextCursor) : undefined;
+        if (items.length > 0) {
+          yield items;
         }
-        cursor = page.nextCursor ?? undefined;
         await setImmediate();
-      } while (cursor);
+      }
     }
   }
 }
@@ -121,7 +128,7 @@ const sheet = ([name, ...headers]: readonly [string, ...string[]], rows: Cell[][
 
 /** Every customer, whatever the range; the range chooses the follow-ups on the second sheet. */
 export async function* exportCustomers(
-  reader: Reader,
+  db: Database,
   actor: Actor,
   range: DateRange,
 ): AsyncGenerator<Sheet> {
@@ -132,16 +139,16 @@ export async function* exportCustomers(
   const log: {at: number; cells: Cell[]}[] = [];
 
   yield sheet(CUSTOMERS[language], []);
-  for await (const batch of exportable(reader, actor)) {
+  for await (const batch of exportable(db.aside, actor)) {
     const byId = new Map(batch.map(row => [row.id, row]));
-    const entries = await reader.sql
+    const entries = await db.sql
       .selectFrom('followUps')
       .selectAll()
       .where('customerId', 'in', [...byId.keys()])
       .where('at', '>=', start)
       .where('at', '<', end)
       .execute();
-    const person = await peopleNamed(reader, [
+    const person = await peopleNamed(db, [
       ...batch.map(row => row.ownerId),
       ...entries.map(entry => entry.authorId),
     ]);
