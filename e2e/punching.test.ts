@@ -182,6 +182,7 @@ test('a night shift is one day, and leaving it early asks first', async () => {
   await server.at('2026-06-02 05:30:01+02:00');
   await phone.visit('check-in');
   await phone.see(/7 h 3\d min worked/);
+  await phone.see('Counts for Mon 1 Jun');
   await phone.shot('check-in-night');
   await phone.tap('Clock out');
   await phone.see(/You are expected until 06:00.* 30 min early/);

@@ -106,7 +106,8 @@ export function TodayTab({frame}: {frame: FrameProps}): ReactNode {
           </Stack>
         )
       }
-      items={items}
+      // Finding nobody takes a pass over the whole company, and the count already says so.
+      items={items ?? (data?.counts[group] === 0 ? [] : undefined)}
       keyOf={row => row.userId}
       renderItem={row => <PersonToday row={row} />}
       empty={{
