@@ -10,6 +10,7 @@ await build({
     calendarReader: path('src/attendance/rules/ics/calendarReader.ts'),
     readerThread: path('src/db/readerThread.js'),
     customerReader: path('src/customers/tools/importing/customerReader.ts'),
+    workbookMaker: path('src/exports/workbookMaker.ts'),
     sample: path('src/learning/sample.mp3'),
   },
   loader: {'.mp3': 'copy'},

@@ -21,7 +21,7 @@ const readBack = async sheets =>
 test('any text, number and gap comes back from a workbook in its own column', async () => {
   const awkward = ['=1+1', '007', ' a ', '_x0041_', '\x1b\0', 'a\r\nb', '<&">', '\uffff', '$&'];
   const cell = fc.oneof(
-    fc.constantFrom(null, ...awkward),
+    fc.constantFrom(null, 'constructor', '__proto__', ...awkward),
     fc.string({unit: 'binary', minLength: 1}),
     fc.double({noNaN: true, min: 1e-9, max: 1e22}),
     fc.integer(),
@@ -40,7 +40,7 @@ test('a workbook has real dates, frozen headers and no formula', async () => {
   expect(data[1]).toEqual([new Date('2026-02-28'), new Date('2026-12-31T18:00Z'), '=A1']);
   const [{bytes}] = await filesOf('xlsx', 'stem', sheets);
   const xml = strFromU8(unzipSync(bytes)['xl/worksheets/sheet1.xml']);
-  expect(xml).toMatch(/<pane xSplit="1" ySplit="1" [^>]*state="frozen"/);
+  expect(xml).toMatch(/<pane ySplit="1" xSplit="1" [^>]*state="frozen"/);
   expect(xml).not.toContain('<f');
 });
 

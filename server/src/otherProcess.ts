@@ -1,15 +1,14 @@
-// Reading a large file takes seconds without a pause, which the process that takes punches cannot spare.
+// Reading or writing a large file takes seconds without a pause, which the process that takes punches cannot spare.
 import {fork, type ChildProcess} from 'node:child_process';
 import path from 'node:path';
 import {Refusal} from '@workplace/core';
 import {SECOND} from '@workplace/core/time';
 import {budgetOf} from './budget';
 
-/** Less than the app waits for an upload. */
-const TIME_LIMIT_MS = 20 * SECOND;
+/** The time is less than the app waits for an upload. */
+const FOR_READING = {timeLimitMs: 20 * SECOND, heapMb: 512};
 /** People often send a second file. */
 const IDLE_MS = 30 * SECOND;
-const HEAP_MB = 512;
 
 type Outcome<Answer> =
   {answer: Answer} | {refusal: ConstructorParameters<typeof Refusal>} | {fault: string};
@@ -38,6 +37,7 @@ export function answerServer<Question, Answer>(
 export function askerOf<Question extends object, Answer>(
   program: string,
   tooMuch: () => Refusal,
+  {timeLimitMs, heapMb} = FOR_READING,
 ): (question: Question) => Promise<Answer> {
   const extension = path.extname(import.meta.filename);
   const inTurn = budgetOf(1);
@@ -47,7 +47,7 @@ export function askerOf<Question extends object, Answer>(
   function start(): ChildProcess {
     const started = fork(program + extension, {
       execArgv: [
-        `--max-old-space-size=${HEAP_MB}`,
+        `--max-old-space-size=${heapMb}`,
         ...(extension === '.ts' ? ['--import', 'tsx'] : []),
       ],
       serialization: 'advanced',
@@ -68,7 +68,7 @@ export function askerOf<Question extends object, Answer>(
 
   async function ask(question: Question): Promise<Answer> {
     const asked = (child = child?.connected ? child : start());
-    stopIn(TIME_LIMIT_MS);
+    stopIn(timeLimitMs);
     const outcome = await new Promise<Outcome<Answer> | undefined>(settle => {
       asked
         .once('message', settle)

@@ -2,7 +2,7 @@ import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {exportRefusals, type ExportFormat} from '@workplace/core/exports';
 import {csvWriter} from './csv';
 import type {ExportFile, Part, Sheets} from './sheet';
-import {WorkbookWriter} from './workbook';
+import {workbookWriter} from './workbook';
 
 /** A few milliseconds of writing, and enough rows to choose a sheet's column widths by. */
 const ROWS_AT_ONCE = 200;
@@ -36,7 +36,7 @@ export async function filesOf(
   stem: string,
   sheets: Awaited<Sheets>,
 ): Promise<ExportFile[]> {
-  const writer = format === 'csv' ? await csvWriter() : new WorkbookWriter();
+  const writer = await (format === 'csv' ? csvWriter() : workbookWriter());
   for await (const part of evenParts(sheets)) {
     await writer.add(part);
     requireMailable(writer.size());

@@ -26,7 +26,7 @@ export type Part = Sheet & {place: number};
 export interface Writer {
   /** The first part of a sheet begins it. */
   add(part: Part): Promise<void>;
-  /** The bytes made so far. */
+  /** The files will hold at least this many bytes. */
   size(): number;
   finish(stem: string): Promise<ExportFile[]>;
 }
