@@ -4,7 +4,7 @@ import type {Actor} from '../../../accounts/actor';
 import type {Checked} from '../../editing';
 import {instantOf} from './dates';
 import {TEXT_FIELDS, type Entry} from './entry';
-import {identityOf, type Identity} from './known';
+import {identityOf, type Identity} from './identity';
 import {FIELD_NAMES, REASONS} from './reasons';
 
 export interface Candidate extends Checked {

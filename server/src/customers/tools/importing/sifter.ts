@@ -5,7 +5,8 @@ import type {Reader} from '../../../db/database';
 import {duplicateWarning} from '../../duplicates';
 import type {Candidate} from './check';
 import type {Entry} from './entry';
-import {Register, storedLike, type Stored} from './known';
+import {Register} from './identity';
+import {storedLike, type Stored} from './known';
 import {REASONS} from './reasons';
 import type {CheckedEntry} from './steps';
 
