@@ -140,3 +140,18 @@ test('the profile and language are kept, the app opens offline, and signing out 
   await phone.page.reload();
   await phone.see('发送验证码');
 });
+
+test('someone who created a company by mistake gives it up', async () => {
+  const server = await stage();
+  const ann = await server.person('Ann Weber');
+  await ann.call(companiesApi.create, {body: {name: 'Oops', timeZone: 'UTC'}});
+  const phone = await server.open(ann, {width: 360});
+  await phone.visit(`members/${ann.id}`);
+  await phone.tap('Give up this company');
+  await phone.see('for good?');
+  await phone.shot('give-up-company');
+  await phone.tap('Give up this company');
+  await phone.see(/Join (or create )?a company/);
+  await phone.shot('given-up');
+  expect((await ann.call(accountsApi.me)).company).toBeNull();
+});

@@ -69,6 +69,26 @@ test('the last admin can neither leave nor step down', async () => {
   expect(replies.map(reply => reply.status).sort()).toEqual([200, 409]);
 });
 
+test('a company that nobody else ever joined can be given up, and then nobody joins it', async () => {
+  const server = await testServer();
+  const {admin, ann, bo, company} = await server.team(null);
+  await Promise.all([ann, bo].map(one => one.call(companiesApi.removeMember, about(one))));
+  expect(await admin.refusal(companiesApi.abandon, {params: company})).toBe('409 othersJoined');
+
+  const create = () => ann.call(companiesApi.create, {body: {name: 'Oops', timeZone: 'UTC'}});
+  const mistake = await create();
+  await ann.call(companiesApi.abandon, {params: mistake});
+  expect(await bo.refusal(companiesApi.join, {body: mistake})).toBe('404 unknownInviteCode');
+  expect((await bo.send(companiesApi.join, {body: {inviteCode: mistake.id}})).status).toBe(400);
+
+  const raced = await create();
+  const replies = await Promise.all([
+    bo.send(companiesApi.join, {body: raced}),
+    ann.send(companiesApi.abandon, {params: raced}),
+  ]);
+  expect(replies.filter(reply => reply.status === 200)).toHaveLength(1);
+});
+
 test('removal takes effect at once, is announced, and frees those who reported to the person', async () => {
   const server = await testServer();
   const {admin, ann, bo} = await server.team(null);

@@ -38,6 +38,9 @@ export const updateMember = (
 export const removeMember = (userId: string): Promise<unknown> =>
   write('member', companiesApi.removeMember, {params: {userId}});
 
+export const abandonCompany = (id: string): Promise<unknown> =>
+  write('member', companiesApi.abandon, {params: {id}});
+
 export const useRemovedPeople = (enabled = true): Pages<ItemOf<typeof companiesApi.removed>> =>
   usePages('member', companiesApi.removed, {query: {}}, {enabled});
 

@@ -70,6 +70,14 @@ export const companiesApi = routes({
     summary: 'Replace the invite code; the old one stops working',
     reply: companySchema,
   },
+  abandon: {
+    method: 'POST',
+    path: '/companies/:id/abandon',
+    access: 'admin',
+    summary: 'Give up for good a company that nobody else has ever joined',
+    params: z.object({id}),
+    reply: nothing,
+  },
   members: {
     method: 'GET',
     path: '/members',
@@ -144,6 +152,11 @@ export const companyRefusals = refusals({
     status: 409,
     en: 'A company needs an admin. Make someone else an admin first.',
     zh: '公司至少需要一名管理员，请先指定其他管理员。',
+  },
+  othersJoined: {
+    status: 409,
+    en: 'Other people have records in this company, so it needs an admin. Invite one, then leave.',
+    zh: '该公司存有其他人的记录，必须保留管理员。请先邀请并指定其他管理员，再退出。',
   },
   superiorCircle: {
     status: 409,

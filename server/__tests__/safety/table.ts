@@ -34,7 +34,7 @@ export const GETS = {
  * each on what the ones before it left. An input may be a function of the caller.
  */
 // prettier-ignore
-export function routeTable({ids, sent, files, company, inviteCode, ann, boss, admin, editor, spare, visitor}) {
+export function routeTable({ids, sent, files, company, inviteCode, ann, boss, admin, editor, spare, visitor, founder}) {
   const on = (name, body) => ({params: {id: ids[name]}, body});
   const again = name => ({body: sent[name]});
   const [userId, reason, date, month] = [ann.id, PRIVATE, '2026-06-01', '2026-06'];
@@ -62,6 +62,7 @@ export function routeTable({ids, sent, files, company, inviteCode, ann, boss, ad
     ['POST /companies', taken, admin, {body: {id: company.id, name: INTERNAL, timeZone: 'UTC'}}],
     ['POST /companies/join', hidden, ann, who => ({body: {inviteCode: who === ann ? inviteCode : company.inviteCode}})],
     ['POST /companies/invite-code', ownAdmin, admin],
+    ['POST /companies/:id/abandon', ownerOrAdmin, founder, {params: {id: founder.companyId}}],
     ['GET /members', ownCompany, ann],
     ['PATCH /members/:userId', ownerOrAdmin, admin, {params: {userId}, body: {superiorId: boss.id}}],
     ['DELETE /members/:userId', ownerOrAdmin, admin, {params: {userId: spare.id}}],

@@ -176,7 +176,18 @@ export async function seedWorld() {
   for (const who of Object.values(people)) {
     await who.signIn?.();
   }
-  return {...people, visitor: new Visitor(server, 'Vi'), server, ids, sent, files, inviteCode};
+  const founder = await server.person('Flo');
+  founder.companyId = (await post(founder, '/companies', {name: 'Oops', timeZone: 'UTC'})).id;
+  return {
+    ...people,
+    founder,
+    visitor: new Visitor(server, 'Vi'),
+    server,
+    ids,
+    sent,
+    files,
+    inviteCode,
+  };
 }
 
 /** Tries are counted although they fail. */

@@ -15,8 +15,16 @@ import {mapPage, paged} from '../db/paging';
 import {createOnce} from '../db/records';
 import type {Tables} from '../db/schema';
 import {keepApart} from '../sample/apart';
-import {announceMembers, changeMember, endMembership, enrol, readmit} from './membership';
-import {barredFrom, membershipsIn, showCompany} from './queries';
+import {
+  abandon,
+  announceMembers,
+  changeMember,
+  endMembership,
+  enrol,
+  holdMembers,
+  readmit,
+} from './membership';
+import {barredFrom, membershipsIn, requireMembers, showCompany} from './queries';
 
 /** Without 0, O, 1, I and L, which are mistaken for one another. */
 const INVITE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
@@ -90,13 +98,20 @@ export const companies: Area = {
         throw companyRefusals.unknownInviteCode();
       }
       return db.write(async tx => {
+        await holdMembers(tx, invited.id);
+        if ((await showCompany(tx, invited.id, 'admin')).inviteCode !== body.inviteCode) {
+          throw companyRefusals.unknownInviteCode();
+        }
         await keepApart(tx, email, invited.createdBy);
         return showCompany(tx, invited.id, await enrol(tx, areas, invited.id, userId, 'member'));
       });
     });
 
-    serve(companiesApi.renewInviteCode, ({actor: {companyId, role}}) =>
+    serve(companiesApi.renewInviteCode, ({actor: {companyId, userId, role}}) =>
       db.write(async tx => {
+        // An abandoned company must not get a working code again.
+        await holdMembers(tx, companyId);
+        await requireMembers(tx, companyId, [userId]);
         await tx.sql
           .updateTable('companies')
           .set({inviteCode: newInviteCode()})
@@ -106,6 +121,14 @@ export const companies: Area = {
         return showCompany(tx, companyId, role);
       }),
     );
+
+    serve(companiesApi.abandon, async ({actor, params}) => {
+      if (params.id !== actor.companyId) {
+        throw refuse.notFound();
+      }
+      await db.write(tx => abandon(tx, areas, actor));
+      return {};
+    });
 
     serve(companiesApi.members, async ({actor, query}) => {
       const page = await pageByName(membersIn(db, actor.companyId), query.cursor);

@@ -113,12 +113,47 @@ export async function endMembership(
 ): Promise<void> {
   const member = await lockMember(tx, companyId, userId);
   await keepAnAdmin(tx, member);
+  await depart(tx, areas, member, byId !== userId);
+}
+
+/** The way out for someone who created a company where they meant to join one. */
+export async function abandon(
+  tx: Transaction,
+  areas: readonly Area[],
+  {companyId, userId}: MemberActor,
+): Promise<void> {
+  const member = await lockMember(tx, companyId, userId);
+  const other = await tx.sql
+    .selectFrom('memberships')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('userId', '!=', userId)
+    .limit(1)
+    .executeTakeFirst();
+  if (other) {
+    throw companyRefusals.othersJoined();
+  }
+  // An id is unique, as the column demands, and too long to be accepted as a code.
+  await tx.sql
+    .updateTable('companies')
+    .set({inviteCode: companyId})
+    .where('id', '=', companyId)
+    .execute();
+  await depart(tx, areas, member, false);
+}
+
+async function depart(
+  tx: Transaction,
+  areas: readonly Area[],
+  {id, companyId, userId}: MembershipRow,
+  barred: boolean,
+): Promise<void> {
   await announceMembers(tx, companyId);
   const at = Date.now();
   const memberships = tx.sql.updateTable('memberships');
   await memberships
-    .set({leftAt: at, barred: Number(byId !== userId)})
-    .where('id', '=', member.id)
+    .set({leftAt: at, barred: Number(barred)})
+    .where('id', '=', id)
     .execute();
   await memberships.set({superiorId: null}).where('superiorId', '=', userId).execute();
   for (const area of areas) {

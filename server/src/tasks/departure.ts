@@ -24,13 +24,14 @@ async function heirOf(tx: Transaction, {companyId, userId, at}: Departure): Prom
 export async function handOver(tx: Transaction, departure: Departure): Promise<void> {
   const {userId} = departure;
   const {name} = (await peopleNamed(tx, [userId]))(userId);
-  const heirId = await heirOf(tx, departure);
+  let heirId: string | undefined;
   const shared = unfinished(tasksOf(tx, departure)).whereRef('assignerId', '!=', 'assigneeId');
   for (const task of await shared.selectAll().execute()) {
     if (task.assigneeId === userId) {
       const row = await saveTask(tx, {...task, ...NO_EXTENSION, assigneeId: task.assignerId});
       await announce(tx, row, {toId: row.assignerId, news: 'returned', name});
     } else {
+      heirId ??= await heirOf(tx, departure);
       const row = await saveTask(tx, {...task, assignerId: heirId});
       await announce(tx, row, {toId: heirId, news: 'inherited', name});
     }

@@ -30,6 +30,11 @@ export const members = {
     allowTitle: 'Let {{name}} join again?',
     allowHint: 'They can then enter the current invite code, and return as a member.',
   },
+  abandoning: {
+    action: 'Give up this company',
+    title: 'Give up this company for good?',
+    hint: 'Nobody can open its punches, rules or company customers again, so export what you need first. You keep your notes and personal customers, and can then join another company.',
+  },
   leaving: {
     action: 'Leave company',
     title: 'Leave this company?',

@@ -30,6 +30,11 @@ export const members = {
     allowTitle: '允许{{name}}再次加入？',
     allowHint: '之后对方可输入当前邀请码，以成员身份重新加入。',
   },
+  abandoning: {
+    action: '放弃该公司',
+    title: '永久放弃这家公司？',
+    hint: '此后任何人都无法再查看它的打卡记录、考勤规则和公司客户，请先导出需要的内容。你的笔记和个人客户会保留，之后可以加入其他公司。',
+  },
   leaving: {
     action: '退出公司',
     title: '退出这家公司？',

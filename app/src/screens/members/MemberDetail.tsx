@@ -16,14 +16,21 @@ import {Screen} from 'layouts/Screen';
 import {formatDate} from 'lib/format';
 import {useScreens, type ScreenProps} from 'lib/navigation';
 import {showToast} from 'lib/toast';
-import {removeMember, updateMember, useMembers} from 'services/members';
+import {abandonCompany, removeMember, updateMember, useMembers} from 'services/members';
 import {useMe, useZone} from 'store';
 
 function Removal({member, isSelf}: {member: Member; isSelf: boolean}): ReactNode {
   const {t} = useTranslation();
   const screens = useScreens();
   const [asking, setAsking] = useState(false);
-  const words = isSelf ? 'members.leaving' : 'members.removing';
+  const {company} = useMe();
+  const isAlone = useMembers().data?.length === 1;
+  const ownWords = isAlone ? 'members.abandoning' : 'members.leaving';
+  const words = isSelf ? ownWords : 'members.removing';
+  const confirm = (): Promise<unknown> =>
+    isAlone && company
+      ? abandonCompany(company.id)
+      : removeMember(member.userId).then(() => isSelf || screens.goBack());
   return (
     <>
       <Button kind="plain" danger label={t(`${words}.action`)} onPress={() => setAsking(true)} />
@@ -33,7 +40,7 @@ function Removal({member, isSelf}: {member: Member; isSelf: boolean}): ReactNode
           title={t(`${words}.title`, {name: member.name})}
           message={t(`${words}.hint`)}
           confirmLabel={t(`${words}.action`)}
-          onConfirm={() => removeMember(member.userId).then(() => isSelf || screens.goBack())}
+          onConfirm={confirm}
           onClose={() => setAsking(false)}
         />
       )}
