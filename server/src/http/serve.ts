@@ -53,7 +53,7 @@ function requireModest(body: unknown): void {
 
 const parsers = new WeakMap<z.ZodType, z.ZodType>();
 
-/** The same schema, several times quicker. Compiled on first use, to keep the start short. */
+/** The same schema, several times quicker. It costs milliseconds once, so it is for bodies and replies. */
 function compiled(schema: z.ZodType): z.ZodType {
   let parser = parsers.get(schema);
   if (!parser) {
@@ -63,7 +63,7 @@ function compiled(schema: z.ZodType): z.ZodType {
 }
 
 function parse(schema: z.ZodType | undefined, value: unknown, language: Language): unknown {
-  const result = schema && compiled(schema).safeParse(value ?? {}, wordedIn(language));
+  const result = schema?.safeParse(value ?? {}, wordedIn(language));
   if (result?.error) {
     throw new InvalidInput(result.error);
   }
@@ -108,7 +108,7 @@ export async function makeServe(
         const call = {
           params: parse(route.params, request.params, language),
           query: parse(route.query, request.query, language),
-          body: parse(route.body, request.body, language),
+          body: parse(route.body && compiled(route.body), request.body, language),
           actor: request.actor,
           language,
           address: () => addressOf(request),

@@ -13,21 +13,22 @@ export const trendPointSchema = z.object({
 });
 export type TrendPoint = z.infer<typeof trendPointSchema>;
 
-/** What one person's day adds to its point. */
-export type TrendShare = [attended: number, arrivals: number, late: number, workedMin: number];
+/** What one person's day adds to its point. Months are stored, so it is one number: minutes and 3 bits. */
+export type TrendShare = number;
 
-export const trendShareOf = (day: Day): TrendShare => [
-  Number(day.attended),
-  Number(day.attended && day.expected !== null),
-  Number(day.exceptions.includes('late')),
-  day.workedMin,
-];
+const [ATTENDED, ARRIVED, LATE, PER_MINUTE] = [1, 2, 4, 8];
+
+export const trendShareOf = (day: Day): TrendShare =>
+  ATTENDED * Number(day.attended) +
+  ARRIVED * Number(day.attended && day.expected !== null) +
+  LATE * Number(day.exceptions.includes('late')) +
+  PER_MINUTE * day.workedMin;
 
 export function addToTrend(point: TrendPoint, share: TrendShare): void {
-  point.attended += share[0];
-  point.arrivals += share[1];
-  point.late += share[2];
-  point.workedMin += share[3];
+  point.attended += Math.floor(share / ATTENDED) % 2;
+  point.arrivals += Math.floor(share / ARRIVED) % 2;
+  point.late += Math.floor(share / LATE) % 2;
+  point.workedMin += Math.floor(share / PER_MINUTE);
 }
 
 /** Whole percent, rounded down so that 100 means that nobody was late. Null without arrivals. */
