@@ -3,13 +3,14 @@ import {focusManager, onlineManager} from '@tanstack/react-query';
 import {topicOf, type ServerEvent} from '@workplace/core/events';
 import {showToast} from 'lib/toast';
 import {currentLanguage, t} from 'locales';
-import {queryClient, refreshTopics} from 'services/api/cache';
+import {queryClient} from 'services/api/cache';
 import {openSocket} from 'services/api/socket';
 import {onNoticeOpened} from 'services/device/notifications';
 import {sendQueue} from 'services/queue/courier';
 import {workspaceOf} from 'services/startup';
 import {store} from 'store';
 import {accountKeyFor} from 'store/account';
+import {refreshSoon} from './refresh';
 import {dropReminders, plan, reconcile, watchMuting} from './reminders';
 import type {LocalNotice} from './schedule';
 
@@ -31,7 +32,7 @@ let open: ((link: string) => void) | undefined;
 
 function receive(event: ServerEvent): void {
   const {notice} = event;
-  refreshTopics([topicOf(event)]);
+  refreshSoon(topicOf(event));
   if (notice && !store.getState().settings.muted.includes(notice.kind)) {
     showToast(notice.text[currentLanguage()], {
       label: t('common.open'),
