@@ -1,7 +1,7 @@
-import {useCallback, useEffect, useState, useSyncExternalStore} from 'react';
-import {focusManager} from '@tanstack/react-query';
+import {useCallback, useEffect, useState} from 'react';
 import {SECOND} from '@workplace/core/time';
 import {Failure} from 'lib/failure';
+import {useIsOpen} from 'lib/useIsOpen';
 import {locationDenied, type Fix} from './device/fix';
 import {freshFix} from './device/location';
 import {hasPermission, requestPermission} from './device/permissions';
@@ -35,14 +35,12 @@ export interface Watched extends Whereabouts {
   current(): Promise<Fix>;
 }
 
-const watchFocus = (notify: () => void): (() => void) => focusManager.subscribe(notify);
-
 /**
  * The device's position, renewed while `wanted` and the app is in front. It asks anew rather than
  * subscribing, since a subscription is silent both for a phone at rest and for one that lost its signal.
  */
 export function usePosition(wanted: boolean): Watched {
-  const inFront = useSyncExternalStore(watchFocus, () => focusManager.isFocused());
+  const inFront = useIsOpen();
   const [state, setState] = useState<Whereabouts>({searching: true});
   const [attempt, setAttempt] = useState(0);
   // Android's permission dialog sends the app to the background, so asking on each return would never end.

@@ -22,6 +22,8 @@ export async function startUp(): Promise<void> {
   await showLanguage(state.settings.language ?? deviceLanguage());
   onlineManager.setEventListener(watchNetwork);
   focusManager.setEventListener(setFocused => {
+    // Nobody listens while Android has the screens down, so the return itself may have been missed.
+    setFocused(AppState.currentState !== 'background');
     const watch = AppState.addEventListener('change', status => setFocused(status === 'active'));
     return () => watch.remove();
   });
