@@ -94,8 +94,6 @@ export function CheckIn({navigation}: ScreenProps<'CheckIn'>): ReactNode {
       </Card>
       {question && (
         <DoubtSheet
-          // A new doubt is a new question, which a double tap must not answer.
-          key={question.doubts.length}
           {...question}
           zone={day.workDate.timeZone}
           busy={busy}

@@ -26,7 +26,7 @@ export function DoubtSheet({
   onClose,
 }: Props): ReactNode {
   const {t} = useTranslation();
-  const armed = useArmed();
+  const armed = useArmed(doubts);
   const relocate = {
     label: t('common.retry'),
     onPress() {
