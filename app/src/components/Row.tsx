@@ -10,6 +10,8 @@ interface Props {
   title: string;
   /** Titles are bold unless this is false, as for something already read. */
   bold?: boolean;
+  /** Shows all of a long title, and lets it be copied. */
+  whole?: boolean;
   detail?: string | null;
   /** In orange, under the detail. */
   date?: string | null;
@@ -28,6 +30,7 @@ interface Props {
 export function Row({
   title,
   bold = true,
+  whole,
   detail,
   date,
   icon,
@@ -41,7 +44,7 @@ export function Row({
     <>
       {icon ? <Icon name={icon} size={24} /> : leading}
       <Stack grow gap={0.5}>
-        <Text bold={bold} size="medium" numberOfLines={2}>
+        <Text bold={bold} size="medium" selectable={whole} numberOfLines={whole ? undefined : 2}>
           {title}
         </Text>
         {detail ? (

@@ -28,6 +28,8 @@ export function Outbox(): ReactNode {
   const renderItem = (item: QueueItem): ReactElement => (
     <Row
       title={kindOf(item)?.describe(item.input as InputOf<Route>) ?? item.kind}
+      // This may be the only copy of what was typed.
+      whole={Boolean(item.refusal)}
       date={formatMoment(item.queuedAt, zone)}
       trailing={
         item.refusal ? (

@@ -14,10 +14,10 @@ import {serverClockOffset} from 'services/api/serverClock';
 import {enqueue, useQueued, type QueuedKind} from 'services/queue';
 import {useZone} from 'store';
 import {keepCustomer, onDevice} from './device';
-import {queuedCustomer, unsentCustomers} from './unsent';
+import {nameInQueue, queuedCustomer} from './unsent';
 
 const nameOnDevice = (id: string): string | undefined =>
-  (onDevice()?.copies[id]?.customer ?? unsentCustomers().find(one => one.id === id))?.name;
+  onDevice()?.copies[id]?.customer.name ?? nameInQueue(id);
 
 const about = (customerId: string, what: string): string =>
   [nameOnDevice(customerId), what].filter(Boolean).join(' · ');

@@ -14,8 +14,8 @@ export const queuedCustomer: QueuedKind<typeof customersApi.create> = {
   name: 'customer',
   route: customersApi.create,
   topic: 'customer',
-  describe: ({body: {name, org, phone, email}}) =>
-    [name, org, phone, email].filter(Boolean).join(' · '),
+  describe: ({body: {name, org, title, phone, email, addressText, tags = []}}) =>
+    [name, org, title, phone, email, addressText, ...tags].filter(Boolean).join(' · '),
   delivered: customer => keepCustomer(customer),
 };
 
@@ -42,11 +42,17 @@ export function unsentCustomer(me: Me, {body}: Creation, at: number): Customer {
 const customersIn = (me: Me, items: readonly QueueItem<Creation>[]): Customer[] =>
   items.filter(item => !item.refusal).map(item => unsentCustomer(me, item.input, item.queuedAt));
 
+const creations = (): QueueItem<Creation>[] =>
+  store.getState().queue.filter(item => item.kind === queuedCustomer.name) as QueueItem<Creation>[];
+
 export function unsentCustomers(): Customer[] {
-  const {account, queue} = store.getState();
-  const items = queue.filter(item => item.kind === queuedCustomer.name) as QueueItem<Creation>[];
-  return account.me ? customersIn(account.me, items) : [];
+  const {me} = store.getState().account;
+  return me ? customersIn(me, creations()) : [];
 }
+
+/** Also of one that was refused, as its logs then are too. */
+export const nameInQueue = (id: string): string | undefined =>
+  creations().find(item => item.input.body.id === id)?.input.body.name;
 
 /** The device's customers by id, unsent ones included. Undefined until it has been given them once. */
 export function useCopies(): OnDevice['copies'] | undefined {
