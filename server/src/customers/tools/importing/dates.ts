@@ -13,17 +13,18 @@ const WITH_MONTH_NAME = ['D MMM YYYY', 'MMM D YYYY', 'D MMMM YYYY', 'MMMM D YYYY
 /** A date cell that has lost its format shows the days since this one. */
 const SERIAL_START = Date.UTC(1899, 11, 30);
 const SERIAL = /^[45]\d{4}(?:[.,]\d+)?$/;
+const DATE_SHAPE = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
 
 const partsOf = (text: string): string[] =>
   (DATE_AND_TIME.exec(text)?.[1] ?? '').split(/[-/., 年月日]+/).filter(Boolean);
 
-/** Each date that three numbers can mean. */
+/** Each date that three numbers can mean. A slip such as 31/04/26 is one, or it would prove 2031. */
 function readingsOf(parts: string[]): Map<DateOrder, string> {
   const readings = new Map<DateOrder, string>();
   for (const order of parts.length === 3 ? (Object.keys(ORDERS) as DateOrder[]) : []) {
     const [year = '', month = '', day = ''] = ORDERS[order].map(place => parts[place]);
     const reading = `${year.length === 2 ? `20${year}` : year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-    if (date.safeParse(reading).success) {
+    if (DATE_SHAPE.test(reading)) {
       readings.set(order, reading);
     }
   }
@@ -50,7 +51,7 @@ function dayOf(parts: string[], order: DateOrder | undefined): string | undefine
     return date.safeParse(moment.utc(words, WITH_MONTH_NAME, true).format('YYYY-MM-DD')).data;
   }
   const [only, other] = new Set(readings.values());
-  return other ? order && readings.get(order) : only;
+  return date.safeParse(other ? order && readings.get(order) : only).data;
 }
 
 function fromSerial(text: string): string {
