@@ -6,10 +6,12 @@ import {approvalsApi} from '@workplace/core/approvals';
 import {attendanceApi, statisticsApi} from '@workplace/core/attendance';
 import {companiesApi} from '@workplace/core/companies';
 import {customersApi} from '@workplace/core/customers';
+import {customerReportApi} from '@workplace/core/customers/tools';
 import {sampleApi} from '@workplace/core/sample';
 import {tasksApi, TASK_STATES} from '@workplace/core/tasks';
 import {dateAt} from '@workplace/core/time';
 import {countRows, tablesOf} from '../src/operations/catalogue';
+import {inProcess} from '../src/sample/inProcess';
 import {enterSample} from './support/sample';
 import {metresAway, send, SITE, testServer} from './support/server';
 
@@ -139,4 +141,17 @@ test('after two days a sample is deleted whole, and real records and a newer sam
   server.at('2026-06-05 08:01');
   await server.cleanUp();
   expect(await everything()).toEqual(before);
+});
+
+test('while a sample is made, each route reads what the ones before it wrote', async () => {
+  const server = await testServer();
+  const {id: userId} = await server.person('Ann');
+  const actor = {userId, companyId: null, role: null, language: 'en', timeZone: 'UTC'};
+  await server.context.db.write(async tx => {
+    const {call} = inProcess(server.context, tx);
+    const {id} = await call(actor, customersApi.create, {body: {name: 'Dana Reed'}});
+    expect(await call(actor, customersApi.get, {params: {id}})).toMatchObject({id});
+    const {own} = await call(actor, customerReportApi.show, {query: {week: '2026-06-01'}});
+    expect(own.active).toBe(1);
+  });
 });

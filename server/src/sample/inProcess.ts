@@ -13,7 +13,7 @@ export interface InProcess {
 
 /** The whole API inside one transaction, so that the sample obeys every rule and is made whole or not at all. */
 export function inProcess(context: Context, tx: Transaction): InProcess {
-  const db: Database = {...context.db, sql: tx.sql, write: work => work(tx)};
+  const db: Database = {...context.db, ...tx, aside: tx, write: work => work(tx)};
   const handlers = new Map<Route, (call: never) => Promise<unknown>>();
   for (const area of context.areas) {
     area.routes((route, handle) => handlers.set(route, handle), {...context, db});
