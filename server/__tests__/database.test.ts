@@ -1,5 +1,6 @@
 import {sql as raw} from 'kysely';
 import {expect, test} from 'vitest';
+import {insertRows} from '../src/db/bulk';
 import {testServer} from './support/server';
 
 test.for([undefined, 'hint'])(
@@ -50,4 +51,20 @@ test('a long read aside sees what is committed, lets timers run, and outlives a 
     aside.sql,
   );
   expect([rows, waited]).toEqual([[{name: 'Ann', steps: 300_000}], true]);
+});
+
+test('a bulk insert keeps a column that its first row lacks', async () => {
+  const {db} = (await testServer()).context;
+  const rows = Array.from({length: 300}, (_, n) => ({
+    id: `bulk${n}`,
+    email: `${n}@example.com`,
+    name: 'Bulk',
+    createdAt: n,
+    ...(n === 299 && {region: 'GB'}),
+  }));
+  await db.write(tx => insertRows(tx, 'users', rows));
+  const stored = db.sql.selectFrom('users').select('region').where('name', '=', 'Bulk');
+  expect(await stored.orderBy('createdAt').execute()).toEqual(
+    rows.map(({region = null}) => ({region})),
+  );
 });

@@ -26,21 +26,28 @@ function statementFor(
 }
 
 /**
- * Inserts rows that all have the same columns. Kysely takes longer to build such a statement than
- * the database does to run it, so each is written once, for a power of two of rows.
+ * Inserts any number of rows; a column that only some have is null in the others. Kysely takes
+ * longer to build such a statement than the database does to run it, so each is written once, for
+ * a power of two of rows.
  */
 export async function insertRows<Table extends keyof Tables>(
   {dialect, sql}: Transaction,
   table: Table,
   rows: readonly Insertable<Tables[Table]>[],
 ): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {}) as (keyof Insertable<Tables[Table]> & string)[];
+  const names = new Set<keyof Insertable<Tables[Table]>>();
+  for (const row of rows) {
+    for (const name in row) {
+      names.add(name);
+    }
+  }
+  const columns = [...names];
   const into = `"${table}" ("${columns.join('", "')}")`;
   for (let start = 0; start < rows.length;) {
     const count = Math.min(MOST_AT_ONCE, 2 ** Math.floor(Math.log2(rows.length - start)));
     const values: unknown[] = [];
     for (const row of rows.slice(start, (start += count))) {
-      columns.forEach(column => values.push(row[column]));
+      columns.forEach(column => values.push(row[column] ?? null));
     }
     const text = statementFor(dialect, into, columns.length, count);
     await sql.executeQuery({...NO_QUERY, sql: text, parameters: values});

@@ -1,13 +1,12 @@
 import {refuse} from '@workplace/core';
 import type {CalendarEntry, RuleInput} from '@workplace/core/attendance';
 import type {MemberActor} from '../../accounts/actor';
+import {insertRows} from '../../db/bulk';
 import type {Transaction} from '../../db/database';
 import {tellMembers} from '../announce';
 import {requireOpenOn} from '../closed';
 import {revisePolicy} from '../policy';
 import {planChange, ruleIn, type Target} from './plan';
-
-const ROWS_PER_INSERT = 1000;
 
 /** Saves a version of a rule. With `isNew`, the rule itself is created too. */
 export function saveVersion(
@@ -43,9 +42,7 @@ export function saveVersion(
       })
       .execute();
     const rows = moves.map(move => ({...move, companyId}));
-    while (rows.length > 0) {
-      await tx.sql.insertInto('ruleAssignments').values(rows.splice(0, ROWS_PER_INSERT)).execute();
-    }
+    await insertRows(tx, 'ruleAssignments', rows);
     await tellMembers(tx, companyId);
   });
 }
