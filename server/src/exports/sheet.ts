@@ -26,7 +26,7 @@ export type Part = Sheet & {place: number};
 export interface Writer {
   /** The first part of a sheet begins it. */
   add(part: Part): Promise<void>;
-  /** The files will hold at least this many bytes. */
+  /** The bytes so far, or a low estimate of them. */
   size(): number;
   finish(stem: string): Promise<ExportFile[]>;
 }

@@ -11,9 +11,9 @@ const tell = askerOf<Step, Buffer | null>(
   {timeLimitMs: 2 * MINUTE, heapMb: 3072},
 );
 
-/** Less than a cell takes up in the compressed file, whose size is known only at the end. */
+/** Well under what a cell usually takes up in the file, whose size is known only at the end. */
 const leastBytes = (cell: Cell): number =>
-  cell === null ? 0 : 3 + (typeof cell === 'string' ? cell.length / 10 : 0);
+  cell === null ? 0 : 2 + (typeof cell === 'string' ? cell.length / 20 : 0);
 
 /** One workbook at a time: beginning another drops what is left of the one before. */
 export async function workbookWriter(): Promise<Writer> {
