@@ -11,8 +11,8 @@ import {DAY, type DateRange} from '@workplace/core/time';
 import type {Reader} from '../../db/database';
 import type {Policy} from '../policy';
 
-/** Loading and judging this many takes some 10 ms, which is how long other requests wait. */
-const PERSON_DAYS_PER_BATCH = 2000;
+/** Loading and judging this many takes some 5 ms. A punch can wait for three such batches. */
+const PERSON_DAYS_PER_BATCH = 1000;
 
 /** `loadFacts`, or `loadFullFacts` where whole punches are wanted. */
 type Load<P extends PunchFact> = (

@@ -10,7 +10,7 @@ import {rosterOf, wholeCompany} from './roster';
 import {summarise, type Summary} from './summary';
 import {lookUp, storeRows, toRow} from './summaryStore';
 
-const PEOPLE_PER_LOOKUP = 500;
+const PEOPLE_PER_LOOKUP = 125;
 /** A smaller company is judged afresh in a few hundredths of a second. */
 const MEMBERS_WORTH_PREPARING = 50;
 
