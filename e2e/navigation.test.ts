@@ -95,6 +95,8 @@ test('a form keeps what was typed and picked when the system turns dark', async 
   await phone.visit('tasks/new');
   await phone.fill('Title', 'Count the stock');
   await phone.field('Due time').click();
+  const selected = box => box.selectionEnd - box.selectionStart;
+  await expect.poll(() => phone.field('Due time').evaluate(selected)).toBe(5);
   await phone.page.keyboard.type('7pm45');
   await phone.tap('Due time: pick a time');
   await phone.see('07:45');

@@ -1,5 +1,5 @@
 import {readdirSync, readFileSync} from 'node:fs';
-import {approvalsApi} from '@workplace/core/approvals';
+import {APPROVAL_TYPES, approvalsApi} from '@workplace/core/approvals';
 import {announcementsApi} from '@workplace/core/announcements';
 import {attendanceApi, rulesApi} from '@workplace/core/attendance';
 import {customersApi} from '@workplace/core/customers';
@@ -62,6 +62,7 @@ export async function sampleParams(admin, employee, today) {
     Member: member,
     MemberAttendance: member,
     MemberTotals: month,
+    NewApproval: [{}, ...APPROVAL_TYPES.map(type => ({type}))],
     NewLearningItem: {track: 'coaching'},
     Note: await first(notesApi.list),
     Objective: await first(objectivesApi.list),
