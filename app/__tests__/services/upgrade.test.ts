@@ -1,4 +1,4 @@
-// What release 0.1.0 leaves in a phone's storage. Words in <angle brackets> are filled in here.
+// What releases leave in a phone's storage; each fixture holds what was new. Words in <angle brackets> are filled in here.
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {act, renderHook} from '@testing-library/react-native';
@@ -21,8 +21,10 @@ import {currentAccountKey, store} from 'store';
 import {writeStored} from 'store/storage';
 import {JPEG} from '../support/photo';
 import {signInAs, signInAsFounder, withServer} from '../support/server';
-import stored from './fixtures/0.1.0.json';
+import first from './fixtures/0.1.0.json';
+import second from './fixtures/0.2.0.json';
 
+const stored = {...first, ...second};
 const KEPT = {
   '019e8230-0001-7a1b-8c2d-3e4f5a6b7c01.jpg': JPEG,
   '019e8230-0002-7a1b-8c2d-3e4f5a6b7c02.m4a': readFileSync(
@@ -59,7 +61,7 @@ beforeAll(async () => {
 });
 
 test('a stored queue is delivered whole, and its refused item still waits for the user', async () => {
-  expect(store.getState().queue).toHaveLength(6);
+  expect(store.getState().queue).toHaveLength(7);
   await sendQueue();
   expect(store.getState().queue).toMatchObject([{order: 6, refusal: 'That no longer exists.'}]);
   const uploaded = expect.stringMatching(/^\/media\//);
@@ -73,6 +75,8 @@ test('a stored queue is delivered whole, and its refused item still waits for th
   expect(await call(customersApi.get, {params: {id: known.customer}})).toMatchObject({
     nextFollowUpAt: known['next week'],
   });
+  const added = {params: {id: '3d9e7b10-0009-4c2d-8e3f-6a5b4c3d2e09'}};
+  expect(await call(customersApi.get, added)).toMatchObject({name: 'Lee Park', tags: ['fair']});
 });
 
 test('a stored draft fills its form, and is sent under its own id', async () => {
