@@ -5,7 +5,7 @@ export const customers = {
   shared: 'Shared',
   snooze: 'Snooze',
   notice: 'Time to follow up',
-  searchHint: 'Name, organisation, phone or tag',
+  searchHint: 'Name, firm, phone, tag',
   count_one: '1 customer',
   count_other: '{{count, number}} customers',
   lastContact: 'Last contact {{date}}',
