@@ -44,7 +44,9 @@ function checkDependencies(folder) {
     .map(name => readFileSync(path.join(built, name), 'utf8'))
     .join('\n');
   const imported = [
-    ...bundle.matchAll(/(?:\bfrom |^import |\bimport\()"((?:@[\w-]+\/)?[\w:.-]+)/gm),
+    ...bundle.matchAll(
+      /(?:^(?:import .*|\}) from |^import |\bimport\()"((?:@[\w-]+\/)?[\w:.-]+)/gm,
+    ),
   ]
     .map(match => match[1])
     .filter(name => !isBuiltin(name));
