@@ -1,4 +1,4 @@
-import {reachOf, type Timetable} from '@workplace/core/attendance';
+import {lastChanceToClose, reachOf, type Span, type Timetable} from '@workplace/core/attendance';
 import type {DateRange} from '@workplace/core/time';
 import type {Reader} from '../../db/database';
 import {prepared} from '../../db/prepared';
@@ -37,4 +37,16 @@ export async function timetablesIn(
 ): Promise<Timetable[]> {
   const people = await assignedPeople(reader, companyId, reachOf(range).start);
   return [...new Set([[], ...people.map(assignmentsOf)].map(own => rulebook.timetable(own)))];
+}
+
+export type Extent = Span & {lastOut: number};
+
+/** The time of a range's work dates, and the last instant at which an out may still close the last. */
+export function spanOf(timetables: Timetable[], {from, to}: DateRange): Extent {
+  const last = timetables.map(timetable => timetable.on(to));
+  return {
+    start: Math.min(...timetables.map(timetable => timetable.on(from).start)),
+    end: Math.max(...last.map(workDate => workDate.end)),
+    lastOut: Math.max(...last.map(workDate => lastChanceToClose(workDate))),
+  };
 }

@@ -1,11 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {
-  lastChanceToClose,
-  reachOf,
-  statisticsRefusals,
-  type MonthStatus,
-  type WorkDate,
-} from '@workplace/core/attendance';
+import {reachOf, statisticsRefusals, type MonthStatus} from '@workplace/core/attendance';
 import {addDays, instantAt, monthRange, toIso, type DateRange} from '@workplace/core/time';
 import type {MemberActor} from '../../accounts/actor';
 import {peopleNamed} from '../../accounts/users';
@@ -15,26 +9,30 @@ import type {Reader, Transaction} from '../../db/database';
 import {tellMembers} from '../announce';
 import {loadFacts} from '../facts';
 import {policyOf, revisePolicy, type Policy} from '../policy';
-import {timetablesIn} from '../rules/assigned';
+import {spanOf, timetablesIn, type Extent} from '../rules/assigned';
 import {judgeAll} from './batches';
 import {rosterOf, wholeCompany} from './roster';
 import {summariesOf} from './summaries';
 
-/** The month's last work date under each timetable. Whoever joins next follows the default one. */
-async function lastDatesOf(reader: Reader, policy: Policy, {to}: DateRange): Promise<WorkDate[]> {
-  const timetables = await timetablesIn(reader, policy, {from: to, to});
-  return timetables.map(timetable => timetable.on(to));
+/** The month's last work date across all timetables. Whoever joins next follows the default one. */
+async function lastDateOf(reader: Reader, policy: Policy, {to}: DateRange): Promise<Extent> {
+  const range = {from: to, to};
+  return spanOf(await timetablesIn(reader, policy, range), range);
 }
 
-async function isOver(reader: Reader, policy: Policy, {to}: DateRange): Promise<boolean> {
-  const range = {from: to, to};
-  const lastDates = await lastDatesOf(reader, policy, range);
-  if (lastDates.some(workDate => Date.now() < workDate.end)) {
+async function isOver(
+  reader: Reader,
+  policy: Policy,
+  {to}: DateRange,
+  last: Extent,
+): Promise<boolean> {
+  if (Date.now() < last.end) {
     return false;
   }
-  if (lastDates.every(workDate => Date.now() > lastChanceToClose(workDate))) {
+  if (Date.now() > last.lastOut) {
     return true;
   }
+  const range = {from: to, to};
   const people = await rosterOf(reader, wholeCompany(policy.companyId), range);
   for await (const {days} of judgeAll({reader, policy, people, range, load: loadFacts})) {
     if (days.some(day => !day.over)) {
@@ -86,6 +84,7 @@ export async function readMonth(
   const range = monthRange(month);
   const policy = await policyOf(reader, companyId);
   const closed = policy.rulebook.closureOn(range.from) !== null;
+  const last = await lastDateOf(reader, policy, range);
   const pending = closed ? [] : await undecidedIn(reader, policy, range);
   const closings = await reader.sql
     .selectFrom('closures')
@@ -101,8 +100,8 @@ export async function readMonth(
   return {
     month,
     closed,
-    over: closed || (await isOver(reader, policy, range)),
-    endsAt: toIso(Math.max(...(await lastDatesOf(reader, policy, range)).map(one => one.end))),
+    over: closed || (await isOver(reader, policy, range, last)),
+    endsAt: toIso(last.end),
     pending: pending.map(({id, type, applicantId, approverId}) => ({
       id,
       type,
@@ -131,7 +130,7 @@ export function closeMonth(
     if (policy.rulebook.closureOn(range.from)) {
       return;
     }
-    if (!(await isOver(tx, policy, range))) {
+    if (!(await isOver(tx, policy, range, await lastDateOf(tx, policy, range)))) {
       throw statisticsRefusals.monthNotOver({month});
     }
     const {length: count} = await undecidedIn(tx, policy, range);

@@ -1,12 +1,10 @@
 import {sql} from 'kysely';
 import {refuse, type Page} from '@workplace/core';
 import {
-  lastChanceToClose,
   REVIEW_FLAGS,
   type FlaggedPunch,
   type ReviewFlag,
   type ReviewState,
-  type Span,
   type Timetable,
 } from '@workplace/core/attendance';
 import {addDays, toIso, type DateRange} from '@workplace/core/time';
@@ -19,7 +17,7 @@ import {publish} from '../../events/publish';
 import {loadFacts} from '../facts';
 import {policyOf, type Policy} from '../policy';
 import {toPunch} from '../punchStore';
-import {timetablesIn} from '../rules/assigned';
+import {spanOf, timetablesIn, type Extent} from '../rules/assigned';
 import type {PunchRow} from '../tables';
 import {judgeAll} from './batches';
 import {firstFilled, type Team} from './roster';
@@ -32,21 +30,11 @@ interface Search extends DateRange {
 
 type Candidate = PunchRow & {reviewedBy: string | null; reviewedAt: number | null};
 
-/** The time of a range's work dates, and the last instant at which an out may still close the last. */
-function spanOf(timetables: Timetable[], {from, to}: DateRange): Span & {lastOut: number} {
-  const last = timetables.map(timetable => timetable.on(to));
-  return {
-    start: Math.min(...timetables.map(timetable => timetable.on(from).start)),
-    end: Math.max(...last.map(workDate => workDate.end)),
-    lastOut: Math.max(...last.map(workDate => lastChanceToClose(workDate))),
-  };
-}
-
 /** Only the judge knows a punch's work date, so this takes in what anyone's shift could place in the range. */
 function candidates(
   reader: Reader,
   {companyId, userIds}: Team,
-  {start, end, lastOut}: ReturnType<typeof spanOf>,
+  {start, end, lastOut}: Extent,
   {flag, review, cursor}: Search,
 ): Promise<Page<Candidate>> {
   const flags = flag ? [flag] : REVIEW_FLAGS;
