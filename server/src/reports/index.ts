@@ -15,7 +15,7 @@ import type {Reader} from '../db/database';
 import {paged} from '../db/paging';
 import {found} from '../db/records';
 import {exportReports} from './export';
-import {ownReport, reportsIn, sentBy, showReport, showReports} from './queries';
+import {ownReport, reportsIn, sentBy, showReport, showReports, visibleTo} from './queries';
 import {saveReport} from './save';
 import type {ReportRow} from './tables';
 
@@ -57,12 +57,8 @@ export const reports: Area = {
     serve(reportsApi.own, async ({actor, query}) => ({report: await ownReport(db, actor, query)}));
 
     serve(reportsApi.show, async ({actor, params}) => {
-      const row = await reportsIn(db, actor.companyId)
-        .where('id', '=', params.id)
-        .executeTakeFirst();
-      const report = await showReport(db, found(row));
-      const isParty = [report.authorId, ...report.recipientIds].includes(actor.userId);
-      return found(isParty || actor.role === 'admin' ? report : undefined);
+      const row = await visibleTo(db, actor).where('id', '=', params.id).executeTakeFirst();
+      return showReport(db, found(row));
     });
   },
 
