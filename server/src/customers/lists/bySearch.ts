@@ -28,12 +28,12 @@ const upToEndOf = (prefix: string): Condition => sql`term < ${prefix} || ${'\u{1
 const startsWith = (prefix: string): Condition => sql`term >= ${prefix} and ${upToEndOf(prefix)}`;
 
 const countTerms = preparedByShape(
-  (shape: Pick<Shape, 'twoShelves'>, db, args: Hashes & {prefix: string; limit: number}) => {
+  (shape: Pick<Shape, 'twoShelves'>, db, args: Hashes & {prefix: string}) => {
     const terms = db
       .selectFrom('customerTerms')
       .select('shared')
       .where(allOf(heldBy(shape, args), startsWith(args.prefix)))
-      .limit(args.limit);
+      .limit(FEW);
     return db.selectFrom(terms.as('terms')).select(({fn}) => fn.countAll<number>().as('total'));
   },
 );
@@ -100,15 +100,14 @@ export async function listBySearch(
   cursor: string | undefined,
 ): Promise<Packed[]> {
   const hashes = {hash: hashOf(values.holder), lastHash: hashOf(values.lastHolder)};
-  const count = async (prefix: string, limit: number): Promise<number> =>
-    (await countTerms({twoShelves: shape.twoShelves}, db, {...hashes, prefix, limit}))[0]?.total ??
-    0;
+  const count = async (prefix: string): Promise<number> =>
+    (await countTerms({twoShelves: shape.twoShelves}, db, {...hashes, prefix}))[0]?.total ?? 0;
 
   const after = cursor ? readCursor(cursor, 'text') : undefined;
   const lastKey = String(after?.[0] ?? '');
 
   /** A page of the matches among the terms that start with `prefix`. */
-  async function along(prefix: string): Promise<Packed[]> {
+  async function along(prefix: string, counted?: number): Promise<Packed[]> {
     const others = words.filter(word => !prefix.split(' ').includes(word));
     const plan = {...shape, words: others.length};
     const walk: Walk = {
@@ -123,7 +122,7 @@ export async function listBySearch(
     };
     if (!shape.twoShelves) {
       const rows = await matches({...plan, whole: false}, db, walk);
-      if (rows.length > PAGE_SIZE || (await count(prefix, FEW)) < FEW) {
+      if (rows.length > PAGE_SIZE || (counted ?? (await count(prefix))) < FEW) {
         return rows;
       }
     }
@@ -133,7 +132,7 @@ export async function listBySearch(
   if (words.length === 1) {
     return along(phrase);
   }
-  const counts = await Promise.all(words.map(word => count(word, FEW)));
+  const counts = await Promise.all(words.map(word => count(word)));
   const fewest = Math.min(...counts);
   // Where every word is common, those who have them side by side are what was meant, if any do.
   if (fewest === FEW && (!after || lastKey.startsWith(phrase))) {
@@ -142,5 +141,5 @@ export async function listBySearch(
       return rows;
     }
   }
-  return along(words[counts.indexOf(fewest)] ?? phrase);
+  return along(words[counts.indexOf(fewest)] ?? phrase, fewest);
 }
