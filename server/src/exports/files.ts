@@ -16,7 +16,7 @@ function requireMailable(bytes: number): void {
 }
 
 /** The same sheets in parts of `ROWS_AT_ONCE`, and then what is left of each. */
-async function* evenParts(sheets: Awaited<Sheets>): AsyncGenerator<Part> {
+async function* evenParts(sheets: Sheets): AsyncGenerator<Part> {
   const waiting = new Map<string, Part>();
   for await (const {name, headers, rows} of sheets) {
     const part = waiting.get(name) ?? {place: waiting.size, name, headers, rows: []};
@@ -34,7 +34,7 @@ async function* evenParts(sheets: Awaited<Sheets>): AsyncGenerator<Part> {
 export async function filesOf(
   format: ExportFormat,
   stem: string,
-  sheets: Awaited<Sheets>,
+  sheets: Sheets,
 ): Promise<ExportFile[]> {
   const writer = await (format === 'csv' ? csvWriter() : workbookWriter());
   for await (const part of evenParts(sheets)) {

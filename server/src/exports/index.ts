@@ -37,7 +37,7 @@ export const exportsArea: Area = {
       };
       await inTurn(1, async () => {
         const stem = `${kind}-${from}-${to}`;
-        const files = await filesOf(format, stem, await exporter(context, actor, {from, to}));
+        const files = await filesOf(format, stem, exporter(context, actor, {from, to}));
         await mailFiles(context, actor.userId, mail, files);
       });
       return {email: actor.email};

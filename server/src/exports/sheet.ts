@@ -11,8 +11,8 @@ export interface Sheet {
   rows: Cell[][];
 }
 
-/** Whole sheets, or sheets in parts: a name that comes again adds its rows, which are then let go. */
-export type Sheets = Promise<Sheet[]> | AsyncIterable<Sheet>;
+/** Sheets in parts: a name that comes again adds its rows, which are then let go. */
+export type Sheets = AsyncIterable<Sheet>;
 
 export interface ExportFile {
   filename: string;
