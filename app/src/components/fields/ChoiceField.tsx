@@ -40,28 +40,36 @@ export function Pill({label, selected, role = 'radio', compact, onPress}: PillPr
 type Props<Value, Chosen> = NoInfer<FieldProps<Chosen>> &
   Pick<PillProps, 'compact'> & {options: readonly Option<Value>[]};
 
-export function ChoiceField<Value extends string | number>({
+type PillsProps<Value> = Omit<Props<Value, Value>, 'value' | 'onChange'> & {
+  several?: boolean;
+  chosen: readonly (Value | null | undefined)[];
+  onPick(value: Value): void;
+};
+
+function Pills<Value extends string | number>({
   options,
-  value,
-  onChange,
+  several,
+  chosen,
+  onPick,
   compact,
   ...frame
-}: Props<Value, Value>): ReactNode {
+}: PillsProps<Value>): ReactNode {
   return (
     <FieldFrame {...frame}>
       <Stack
         row
         wrap
-        role="radiogroup"
+        role={several ? 'group' : 'radiogroup'}
         aria-label={frame.label}
         style={compact ? styles.discs : styles.pills}>
         {options.map(option => (
           <Pill
             compact={compact}
             key={option.value}
+            role={several ? 'checkbox' : 'radio'}
             label={option.label}
-            selected={option.value === value}
-            onPress={() => onChange(option.value)}
+            selected={chosen.includes(option.value)}
+            onPress={() => onPick(option.value)}
           />
         ))}
       </Stack>
@@ -69,34 +77,27 @@ export function ChoiceField<Value extends string | number>({
   );
 }
 
-export function MultiChoiceField<Value extends string | number>({
-  options,
+export function ChoiceField<Value extends string | number>({
   value,
   onChange,
-  compact,
-  ...frame
+  ...rest
+}: Props<Value, Value>): ReactNode {
+  return <Pills<Value> {...rest} chosen={[value]} onPick={onChange} />;
+}
+
+export function MultiChoiceField<Value extends string | number>({
+  value,
+  onChange,
+  ...rest
 }: Props<Value, Value[]>): ReactNode {
   const chosen = value ?? [];
   return (
-    <FieldFrame {...frame}>
-      <Stack
-        row
-        wrap
-        role="group"
-        aria-label={frame.label}
-        style={compact ? styles.discs : styles.pills}>
-        {options.map(option => (
-          <Pill
-            compact={compact}
-            key={option.value}
-            role="checkbox"
-            label={option.label}
-            selected={chosen.includes(option.value)}
-            onPress={() => onChange(toggled(chosen, option.value))}
-          />
-        ))}
-      </Stack>
-    </FieldFrame>
+    <Pills<Value>
+      {...rest}
+      several
+      chosen={chosen}
+      onPick={one => onChange(toggled(chosen, one))}
+    />
   );
 }
 
