@@ -25,15 +25,20 @@ const clip = (letters: readonly string[], length = TERM_LENGTH): string =>
 export const sortNameOf = (name: string): string => clip([...fold(name)], 40);
 
 /** Numbers are typed in any grouping: `020 7946` and `0207946` are one word. */
-const joinDigits = (text: string): string => text.replace(/(\d) (?=\d)/g, '$1');
+const wordsIn = (folded: string, most: number): string[] =>
+  folded
+    .replace(/(\d) (?=\d)/g, '$1')
+    .split(' ', most)
+    .filter(Boolean)
+    .map(word => clip([...word]));
 
-/** The text from each place where a word may start. */
+/** The text from each place where a word may start, up to the next space. */
 function tailsOf(text: string): string[] {
   const letters = [...fold(text)];
   return letters.flatMap((letter, index) => {
     const before = letters[index - 1] ?? ' ';
     const starts = letter !== ' ' && (before === ' ' || UNSPACED.test(before + letter));
-    return starts ? [clip([...joinDigits(letters.slice(index).join(''))])] : [];
+    return starts ? wordsIn(letters.slice(index).join(''), 1) : [];
   });
 }
 
@@ -49,24 +54,14 @@ function phoneTerms({phone, phoneKey}: Searchable): string[] {
   return [digitsOf(phone), digitsOf(phoneKey), ...long].map(digits => clip([...digits]));
 }
 
-/** Sorted. A word matches a customer if one of these starts with it. */
+/** A word matches a customer if one of these starts with it. */
 export function searchTermsOf(customer: Searchable): string[] {
   const texts = [customer.name, customer.org ?? '', ...customer.tags];
-  return [...new Set([...texts.flatMap(tailsOf), ...phoneTerms(customer)])].filter(Boolean).sort();
+  return [...new Set([...texts.flatMap(tailsOf), ...phoneTerms(customer)])].filter(Boolean);
 }
 
-export interface Search {
-  /** The words together, as they would stand in one term. */
-  phrase: string;
-  /** Empty where nothing but punctuation was typed, which matches nobody. */
-  words: string[];
-}
+/** The words to find. There are none where nothing but punctuation was typed, which matches nobody. */
+export const searchOf = (typed: string): string[] => wordsIn(fold(typed), MAX_WORDS);
 
-export function searchOf(typed: string): Search {
-  const text = joinDigits(fold(typed));
-  const words = text.split(' ', MAX_WORDS).filter(Boolean);
-  return {phrase: clip([...text]), words: words.map(word => clip([...word]))};
-}
-
-export const matchesSearch = (terms: readonly string[], {words}: Search): boolean =>
+export const matchesSearch = (terms: readonly string[], words: readonly string[]): boolean =>
   words.length > 0 && words.every(word => terms.some(term => term.startsWith(word)));

@@ -93,7 +93,7 @@ test('a member may reserve a company customer, and only an admin deletes or give
   expect(await ann.refusal(api.remove, on(dana))).toBe('403 adminOnly');
   await admin.call(api.remove, on(dana));
   await expectHidden(admin, dana);
-  for (const table of ['followUps', 'customerShelves', 'customerTerms']) {
+  for (const table of ['followUps', 'customerShelves', 'customerWords', 'customerHoldings']) {
     expect(await server.context.db.sql.selectFrom(table).selectAll().execute()).toEqual([]);
   }
 });

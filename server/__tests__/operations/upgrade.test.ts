@@ -14,6 +14,8 @@ import {scratchFolder} from './support';
 
 const FIXTURES = path.join(import.meta.dirname, 'fixtures');
 const stored = readdirSync(FIXTURES).filter(name => name.endsWith('.zip'));
+/** Indexes that a migration has replaced. The replies show that searches still find the same. */
+const REBUILT = ['customerTerms'];
 
 async function unpack(name) {
   const DATA_DIR = await scratchFolder();
@@ -36,7 +38,7 @@ async function throughBackup(env) {
 
 async function expectWhole(env, {reading, replies, counts}) {
   const server = await testServer({env});
-  for (const [table, count] of Object.entries(counts)) {
+  for (const [table, count] of Object.entries(counts).filter(([name]) => !REBUILT.includes(name))) {
     expect(await countRows(server.context.db, table), table).toBeGreaterThanOrEqual(count);
   }
   // Replies may gain fields.

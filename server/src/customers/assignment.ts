@@ -6,7 +6,8 @@ import {adminIdsOf, requireMembers} from '../companies/queries';
 import type {Transaction} from '../db/database';
 import {publish} from '../events/publish';
 import {lockCustomer} from './access';
-import {hashOf, userShelf} from './shelves';
+import {refileShelf} from './filing';
+import {userShelf} from './shelves';
 import {announceCustomers, replaceCustomers, toCustomer} from './store';
 
 const GIVEN_ONE = {en: '{admin} assigned {name} to you', zh: '{admin} 将客户“{name}”分配给了你'};
@@ -73,15 +74,11 @@ async function unassignAll(tx: Transaction, {userId, companyId}: Departure): Pro
     return;
   }
   await tx.sql
-    .deleteFrom('customerTerms')
-    .where('holderHash', '=', hashOf(userShelf(userId)))
-    .where('customerId', 'in', held)
-    .execute();
-  await tx.sql
     .deleteFrom('customerShelves')
     .where('customerId', 'in', held)
     .where('holder', '=', userShelf(userId))
     .execute();
+  await refileShelf(tx, userShelf(userId));
   // Only the company's shelf is left, and admins are reminded of what nobody holds.
   await tx.sql
     .updateTable('customerShelves')
@@ -89,6 +86,7 @@ async function unassignAll(tx: Transaction, {userId, companyId}: Departure): Pro
       remindAt: row.case().when('status', '=', 'active').then(row.ref('nextFollowUpAt')).end(),
     }))
     .where('customerId', 'in', held)
+    .where('nextFollowUpAt', 'is not', null)
     .execute();
   await tx.sql
     .updateTable('customers')

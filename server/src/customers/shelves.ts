@@ -1,16 +1,9 @@
-import {createHash} from 'node:crypto';
-import {LRUCache} from 'lru-cache';
-import {
-  quietSince,
-  searchTermsOf,
-  sortNameOf,
-  type Customer,
-  type Viewer,
-} from '@workplace/core/customers';
+import {isDeepStrictEqual} from 'node:util';
+import {quietSince, sortNameOf, type Customer, type Viewer} from '@workplace/core/customers';
 import {insertRows} from '../db/bulk';
 import type {Transaction} from '../db/database';
-import {prepared, preparedByShape} from '../db/prepared';
-import type {ShelfRow, TermRow} from './tables';
+import {prepared} from '../db/prepared';
+import type {ShelfRow} from './tables';
 
 export const userShelf = (userId: string): string => `u${userId}`;
 
@@ -23,23 +16,13 @@ export const shelvesOf = (viewer: Viewer): string[] => [
   ...adminShelves(viewer),
 ];
 
-const hashes = new LRUCache<string, number>({
-  max: 100,
-  memoMethod: holder => createHash('sha256').update(holder).digest().readUIntBE(0, 6),
-});
-
-export const hashOf = (holder: string): number => hashes.memo(holder);
-
 export const peopleHolding = ({ownerId, managerIds}: Customer): string[] =>
   ownerId ? [ownerId, ...managerIds] : managerIds;
 
-const holdersOf = (customer: Customer | undefined): string[] =>
-  customer
-    ? [
-        ...peopleHolding(customer).map(userShelf),
-        ...(customer.companyId ? [`c${customer.companyId}`] : []),
-      ]
-    : [];
+export const holdersOf = (customer: Customer): string[] => [
+  ...peopleHolding(customer).map(userShelf),
+  ...(customer.companyId ? [`c${customer.companyId}`] : []),
+];
 
 function shelfRows(customer: Customer): ShelfRow[] {
   const {id, status, ownerId} = customer;
@@ -56,70 +39,31 @@ function shelfRows(customer: Customer): ShelfRow[] {
   }));
 }
 
-function sharedStart(term: string, previous = ''): number {
-  let length = 0;
-  while (length < term.length && term[length] === previous[length]) {
-    length++;
-  }
-  return length;
-}
-
-const termRows = (holderHash: number, customerId: string, terms: string[]): TermRow[] =>
-  terms.map((term, index) => ({
-    holderHash,
-    term,
-    customerId,
-    shared: sharedStart(term, terms[index - 1]),
-  }));
-
 /** A customer's state before and after a write. Either may be none. */
 export interface Move {
   before?: Customer;
   after?: Customer;
-  /** The search terms of `after`, where they are not those of `before`. */
-  terms?: string[];
 }
 
-const unshelve = prepared((sql, args: {id: string}) =>
-  sql.deleteFrom('customerShelves').where('customerId', '=', args.id),
+const unshelve = prepared((sql, row: ShelfRow) =>
+  sql
+    .deleteFrom('customerShelves')
+    .where('customerId', '=', row.customerId)
+    .where('holder', '=', row.holder),
 );
 
-const unfile = preparedByShape(
-  (count: number, sql, args: {hash: number; id: string} & Record<number, string>) =>
-    sql
-      .deleteFrom('customerTerms')
-      .where('holderHash', '=', args.hash)
-      .where(
-        'term',
-        'in',
-        Array.from({length: count}, (_, index) => args[index] ?? ''),
-      )
-      .where('customerId', '=', args.id),
-);
+const without = (rows: ShelfRow[], others: ShelfRow[]): ShelfRow[] =>
+  rows.filter(row => !others.some(other => isDeepStrictEqual(row, other)));
 
-/** Moves customers' shelf rows and search terms from one state to another. */
+/** Replaces those of the customers' shelf rows that differ from one state to the other. */
 export async function reshelve(tx: Transaction, moves: readonly Move[]): Promise<void> {
-  const filed: TermRow[] = [];
-  for (const {before, after, terms} of moves) {
-    const [had, has] = [holdersOf(before), holdersOf(after)];
-    const changed = (holders: string[], others: string[]): number[] =>
-      holders.filter(holder => terms || !others.includes(holder)).map(hashOf);
-    const [left, joined] = [changed(had, has), changed(has, had)];
-    const old = before && left.length + joined.length > 0 ? searchTermsOf(before) : [];
-    if (before) {
-      await unshelve(tx, before);
-      for (const hash of old.length > 0 ? left : []) {
-        await unfile(old.length, tx, {...old, hash, id: before.id});
-      }
+  const added: ShelfRow[] = [];
+  for (const {before, after} of moves) {
+    const [had, has] = [before ? shelfRows(before) : [], after ? shelfRows(after) : []];
+    for (const row of without(had, has)) {
+      await unshelve(tx, row);
     }
-    if (after) {
-      filed.push(...joined.flatMap(hash => termRows(hash, after.id, terms ?? old)));
-    }
+    added.push(...without(has, had));
   }
-  await insertRows(
-    tx,
-    'customerShelves',
-    moves.flatMap(({after}) => (after ? shelfRows(after) : [])),
-  );
-  await insertRows(tx, 'customerTerms', filed);
+  await insertRows(tx, 'customerShelves', added);
 }

@@ -10,6 +10,7 @@ import {insertRows} from '../db/bulk';
 import type {Transaction} from '../db/database';
 import {preparedByShape} from '../db/prepared';
 import {publish} from '../events/publish';
+import {nextPosition, refile} from './filing';
 import {peopleHolding, reshelve} from './shelves';
 import type {CustomerRow} from './tables';
 
@@ -28,7 +29,9 @@ export const toCustomer = (row: CustomerRow): Customer => ({
 export const millisOrNull = (instant: string | null): number | null =>
   instant === null ? null : Date.parse(instant);
 
-const toRow = (customer: Customer, terms: string[] = []): CustomerRow => ({
+type Written = Omit<CustomerRow, 'position'>;
+
+const toRow = (customer: Customer, terms: string[] = []): Written => ({
   ...customer,
   managerIds: JSON.stringify(customer.managerIds),
   tags: JSON.stringify(customer.tags),
@@ -46,16 +49,19 @@ export interface Arrival {
   terms: string[];
 }
 
+/** The arrivals are all one company's, or all one person's. */
 export async function insertCustomers(
   tx: Transaction,
   arrivals: readonly Arrival[],
 ): Promise<void> {
+  const first = arrivals[0] ? await nextPosition(tx, arrivals[0].after) : 0;
   await insertRows(
     tx,
     'customers',
-    arrivals.map(({after, terms}) => toRow(after, terms)),
+    arrivals.map(({after, terms}, index) => ({...toRow(after, terms), position: first + index})),
   );
   await reshelve(tx, arrivals);
+  await refile(tx, arrivals);
 }
 
 const spelling = ({name, org, tags, phone, phoneKey}: Customer): string =>
@@ -65,7 +71,7 @@ const CHANGEABLE = customerSchema
   .keyof()
   .exclude(['id', 'scope', 'companyId', 'createdBy', 'createdAt']).options;
 
-const update = preparedByShape((respelt: boolean, sql, row: CustomerRow) =>
+const update = preparedByShape((respelt: boolean, sql, row: Written) =>
   sql
     .updateTable('customers')
     .set(Object.fromEntries(CHANGEABLE.map(column => [column, row[column]])))
@@ -83,6 +89,7 @@ export async function replaceCustomers(
     after: {...after, version: before.version + 1},
     terms: spelling(before) === spelling(after) ? undefined : searchTermsOf(after),
   }));
+  await refile(tx, moves);
   for (const {after, terms} of moves) {
     await update(Boolean(terms), tx, toRow(after, terms));
   }
@@ -91,6 +98,7 @@ export async function replaceCustomers(
 }
 
 export async function deleteCustomer(tx: Transaction, before: Customer): Promise<void> {
+  await refile(tx, [{before}]);
   await reshelve(tx, [{before}]);
   await tx.sql.deleteFrom('customers').where('id', '=', before.id).execute();
 }

@@ -2,7 +2,7 @@ import type {Customer, Method} from '@workplace/core/customers';
 
 type Instants = 'nextFollowUpAt' | 'decidedAt' | 'lastContactAt' | 'reservedAt';
 
-/** Written only through `store.ts`, which keeps the shelves and search terms in step. */
+/** Written only through `store.ts`, which keeps the shelves and the search index in step. */
 export interface CustomerRow
   extends
     Omit<Customer, Instants | 'createdAt' | 'managerIds' | 'tags' | 'cadence'>,
@@ -14,6 +14,8 @@ export interface CustomerRow
   cadence: string | null;
   /** Every search term, each after a space. */
   searchText: string;
+  /** Its number in the search index, which never changes. */
+  position: number;
 }
 
 /**
@@ -31,16 +33,11 @@ export interface ShelfRow {
   quietSince: number;
 }
 
-export interface TermRow {
-  /** Short, since this is the largest table. It narrows a search and never decides who sees what. */
-  holderHash: number;
-  term: string;
-  customerId: string;
-  /**
-   * How long a start it shares with the customer's term before it. Of the terms that start with a
-   * prefix, only the first shares less than the prefix, so a search meets each customer once.
-   */
-  shared: number;
+/** The customers of one block that have a key: see `postings.ts`. */
+export interface PostingRow {
+  block: number;
+  key: string;
+  slots: string;
 }
 
 export interface FollowUpRow {
@@ -56,7 +53,10 @@ export interface FollowUpRow {
 export interface CustomerTables {
   customers: CustomerRow;
   customerShelves: ShelfRow;
-  customerTerms: TermRow;
+  /** By block and then search term. */
+  customerWords: PostingRow;
+  /** By holder and status, and then block. */
+  customerHoldings: PostingRow;
   /** The ids of snoozes and new times that have been received. */
   customerActs: {customerId: string; id: string};
   followUps: FollowUpRow;

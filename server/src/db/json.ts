@@ -18,3 +18,16 @@ export function jsonRows({dialect}: Reader, columns: readonly string[]): RawBuil
   const row = arrayOf(dialect, columns);
   return dialect === 'sqlite' ? sql`json_group_array(${row})` : sql`cast(json_agg(${row}) as text)`;
 }
+
+/** Whether a column is in the JSON array `list`. The statement is the same however long that is. */
+export function isAmong(
+  dialect: Reader['dialect'],
+  column: string,
+  type: 'bigint' | 'text',
+  list: string,
+): RawBuilder<boolean> {
+  return dialect === 'sqlite'
+    ? sql`${sql.ref(column)} in (select value from json_each(${list}))`
+    : sql`${sql.ref(column)} = any(array(
+        select cast(value as ${sql.raw(type)}) from json_array_elements_text(${list})))`;
+}

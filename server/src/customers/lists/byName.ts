@@ -1,12 +1,11 @@
 import {sql} from 'kysely';
-import {PAGE_SIZE} from '@workplace/core';
-import type {Database} from '../../db/database';
-import {readCursor} from '../../db/paging';
+import type {Database, Reader} from '../../db/database';
 import {preparedByShape} from '../../db/prepared';
 import {packedCustomer, type Packed} from './packed';
-import {FEW, inScope, onShelf, unindexed, type Shape, type Values, type View} from './view';
+import {allOf, FEW, inScope, onShelf, pageSizeOf, unindexed} from './view';
+import type {Shape, Start, Values, View} from './view';
 
-const passesMany = preparedByShape((shape: Shape, db, values: Values) =>
+const beyondFew = preparedByShape((shape: Shape, db, values: Values) =>
   db
     .selectFrom('customerShelves as shelf')
     .select('holder')
@@ -15,40 +14,55 @@ const passesMany = preparedByShape((shape: Shape, db, values: Values) =>
     .offset(FEW),
 );
 
-/** A few customers are found by their plan and sorted. Among many, a walk by name soon fills a page. */
+export const isShort = async (reader: Reader, {shape, values}: View): Promise<boolean> =>
+  (await beyondFew(shape, reader, values)).length === 0;
+
+interface Plan extends Shape {
+  /** A few customers are found by their plan and sorted. Among many, a walk by name soon fills a page. */
+  sorts: boolean;
+  /** How many words each must have. */
+  words: number;
+}
+
 const pageByName = preparedByShape(
-  (shape: Shape & {few: boolean}, db, values: Values & {key: string; id: string}, dialect) => {
-    const view = {shape, values};
+  (plan: Plan, db, values: Values & Start & Record<number, string>, dialect) => {
+    const view = {shape: plan, values};
     const shelf = db
       .selectFrom('customerShelves as shelf')
       .select(['holder', 'sortName', 'customerId']);
-    const source = shape.few
+    const source = plan.sorts
       ? shelf.where(onShelf(view)).limit(2 * FEW)
       : shelf.where(onShelf(view, unindexed(dialect, 'shelf.nextFollowUpAt')));
+    // Folded words hold neither % nor _.
+    const hasWords = Array.from(
+      {length: plan.words},
+      (_, index) => sql`"searchText" like '% ' || ${values[index]} || '%'`,
+    );
     return db
       .selectFrom(source.as('shelf'))
       .crossJoin('customers')
       .select(['shelf.sortName as key', packedCustomer(dialect)])
       .whereRef('customers.id', '=', 'shelf.customerId')
-      .where(inScope(view))
+      .where(allOf(inScope(view), ...hasWords))
       .where(sql<boolean>`(shelf."sortName", shelf."customerId") > (${values.key}, ${values.id})`)
       .orderBy('shelf.sortName')
       .orderBy('shelf.customerId')
-      .limit(PAGE_SIZE + 1);
+      .limit(pageSizeOf(plan.words) + 1);
   },
 );
 
+/** With a search, each customer of the view is tested in turn; `short` is what `isShort` said. */
 export async function listByName(
   db: Database,
-  {shape, values}: View,
-  cursor: string | undefined,
+  view: View,
+  start: Start,
+  search?: {words: readonly string[]; short: boolean},
 ): Promise<Packed[]> {
-  const [key, id] = cursor ? readCursor(cursor, 'text') : ['', ''];
-  const few = Boolean(shape.filter) && (await passesMany(shape, db, values)).length === 0;
-  const mayPassOverMany = (shape.filter && !few) || shape.companyOnly || shape.twoShelves;
-  return pageByName({...shape, few}, mayPassOverMany ? db.aside : db, {
-    ...values,
-    key: String(key),
-    id,
-  });
+  const {shape, values} = view;
+  const words = search?.words ?? [];
+  const short = search?.short ?? (Boolean(shape.filter) && (await isShort(db, view)));
+  const mayPassOverMany =
+    !short && (search || shape.filter || shape.companyOnly || shape.twoShelves);
+  const plan = {...shape, sorts: short && Boolean(shape.filter), words: words.length};
+  return pageByName(plan, mayPassOverMany ? db.aside : db, {...words, ...values, ...start});
 }

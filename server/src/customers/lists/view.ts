@@ -1,5 +1,6 @@
 // A tab with its filter, as conditions on a customer's row of `shelf`.
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
+import {PAGE_SIZE} from '@workplace/core';
 import {
   COLD_AFTER_MS,
   type CustomerFilter,
@@ -13,6 +14,15 @@ export type Condition = RawBuilder<SqlBool>;
 
 /** How far a range is counted or walked before it is taken to be long. */
 export const FEW = 300;
+
+/** A search is asked again as each letter is typed, so it sends what fills a screen or two. */
+export const pageSizeOf = (words = 0): number => (words > 0 ? 20 : PAGE_SIZE);
+
+/** The last row of the page before, or empty texts. */
+export interface Start {
+  key: string;
+  id: string;
+}
 
 /** What decides the text of a view's queries. */
 export interface Shape {

@@ -16,6 +16,7 @@ import {up as office} from './0014-office';
 import {up as customerFilters} from './0015-customer-filters';
 import {up as reviewsAndRetiredRules} from './0016-reviews-and-retired-rules';
 import {up as safeDefaults} from './0017-safe-defaults';
+import {up as searchIndex} from './0018-search-index';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Record<string, (tx: Transaction) => Promise<void>> = {
@@ -36,4 +37,5 @@ export const migrations: Record<string, (tx: Transaction) => Promise<void>> = {
   '0015-customer-filters': customerFilters,
   '0016-reviews-and-retired-rules': reviewsAndRetiredRules,
   '0017-safe-defaults': safeDefaults,
+  '0018-search-index': searchIndex,
 };
