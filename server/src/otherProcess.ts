@@ -10,6 +10,9 @@ const FOR_READING = {timeLimitMs: 20 * SECOND, heapMb: 512};
 /** People often send a second file. */
 const IDLE_MS = 30 * SECOND;
 
+/** How a process ends that was stopped for its time or memory. Windows gives an abort as 134. */
+const OUT_OF_MEANS: unknown[] = ['SIGKILL', 'SIGABRT', 134];
+
 type Outcome<Answer> =
   {answer: Answer} | {refusal: ConstructorParameters<typeof Refusal>} | {fault: string};
 
@@ -72,10 +75,16 @@ export function askerOf<Question extends object, Answer>(
     const outcome = await new Promise<Outcome<Answer> | undefined>(settle => {
       asked
         .once('message', settle)
-        .once('disconnect', () => settle(undefined))
+        .once('close', (code, signal) =>
+          settle(
+            OUT_OF_MEANS.includes(signal ?? code)
+              ? undefined
+              : {fault: `${program} ended with ${signal ?? code}`},
+          ),
+        )
         .send(question);
     });
-    asked.removeAllListeners('disconnect');
+    asked.removeAllListeners('close');
     stopIn(IDLE_MS).unref();
     if (!outcome) {
       throw tooMuch();
