@@ -40,7 +40,7 @@ test('a workbook has real dates, frozen headers and no formula', async () => {
   expect(data[1]).toEqual([new Date('2026-02-28'), new Date('2026-12-31T18:00Z'), '=A1']);
   const [{bytes}] = await filesOf('xlsx', 'stem', sheets);
   const xml = strFromU8(unzipSync(bytes)['xl/worksheets/sheet1.xml']);
-  expect(xml).toMatch(/<pane ySplit="1" xSplit="1" [^>]*state="frozen"/);
+  expect(xml).toMatch(/<pane xSplit="1" ySplit="1" [^>]*state="frozen"/);
   expect(xml).not.toContain('<f');
 });
 

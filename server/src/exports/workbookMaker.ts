@@ -1,48 +1,15 @@
-// A program of its own, since the library writes a workbook in one go and in much memory.
+// A program of its own, since the library holds a workbook in memory and saves it in one go.
+// Each call returns a new handle, and the workbook's memory is used again only once all are freed.
 import {constants, setPriority} from 'node:os';
-import writeExcelFile from 'write-excel-file/node';
+import {ExcelDateTime, Format, Workbook, type Worksheet} from 'wasm-xlsxwriter';
 import {answerServer} from '../otherProcess';
 import {plain, type Cell, type Part} from './sheet';
 
 export type Step = {step: 'begin'} | {step: 'add'; part: Part} | {step: 'end'};
 
-type WorkbookCell =
-  | string
-  | number
-  | null
-  | {value: string; fontWeight: 'bold'}
-  | {value: Date; type: DateConstructor; format: string};
-
-interface WorkbookSheet {
-  sheet: string;
-  stickyRowsCount: number;
-  stickyColumnsCount: number;
-  columns: {width: number}[];
-  data: WorkbookCell[][];
-}
-
-/** What the library would drop, and what Excel would take for the format's `_x001B_` spelling. */
-const NEEDS_SPELLING = /(?![\t\n])[\p{Cc}\p{NChar}\ufffd]|_(?=x[\dA-Fa-f]{4}_)/gu;
-
-const spelled = (one: string): string =>
-  one.replace(
-    /./gs,
-    unit => `_x${unit.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
-  );
-
-function workbookCell(cell: Cell): WorkbookCell {
-  if (typeof cell === 'string') {
-    // The library looks texts up in a plain object, so "constructor" would spoil the file.
-    return cell.replace(cell in Object.prototype ? /^./ : NEEDS_SPELLING, spelled);
-  }
-  if (cell === null || typeof cell === 'number') {
-    return cell;
-  }
-  // A spreadsheet's dates have no zone: the wall-clock time is written as if it were UTC.
-  return 'date' in cell
-    ? {value: new Date(cell.date), type: Date, format: 'yyyy-mm-dd'}
-    : {value: new Date(`${cell.dateTime}Z`), type: Date, format: 'yyyy-mm-dd hh:mm:ss'};
-}
+const BOLD = new Format().setBold();
+const DATE = new Format().setNumFormat('yyyy-mm-dd');
+const DATE_TIME = new Format().setNumFormat('yyyy-mm-dd hh:mm:ss');
 
 /** In characters. UTF-8 length stands in for the extra width of CJK text. */
 function columnWidth({headers, rows}: Part, column: number): number {
@@ -50,31 +17,60 @@ function columnWidth({headers, rows}: Part, column: number): number {
   return Math.min(50, Math.max(...sample.map(text => Buffer.byteLength(text))) + 2);
 }
 
-const sheetFor = (first: Part): WorkbookSheet => ({
-  sheet: first.name,
-  stickyRowsCount: 1,
-  stickyColumnsCount: 1,
-  columns: first.headers.map((_, column) => ({width: columnWidth(first, column)})),
-  data: [first.headers.map(value => ({value, fontWeight: 'bold'}))],
-});
+function addHead(sheet: Worksheet, first: Part): void {
+  sheet.setName(first.name).free();
+  sheet.setFreezePanes(1, 1).free();
+  sheet.writeRowWithFormat(0, 0, first.headers, BOLD).free();
+  first.headers.forEach((_, column) =>
+    sheet.setColumnWidth(column, columnWidth(first, column)).free(),
+  );
+}
+
+/** A date needs a format, and so a call of its own. */
+function addRows(sheet: Worksheet, top: number, rows: Cell[][]): void {
+  const values = rows.map(row => row.map(cell => (typeof cell === 'object' ? undefined : cell)));
+  sheet.writeRowMatrix(top, 0, values).free();
+  rows.forEach((row, index) =>
+    row.forEach((cell, column) => {
+      if (cell && typeof cell === 'object') {
+        const [text, format] = 'date' in cell ? [cell.date, DATE] : [cell.dateTime, DATE_TIME];
+        const moment = ExcelDateTime.parseFromStr(text);
+        sheet.writeDateWithFormat(top + index, column, moment, format).free();
+        moment.free();
+      }
+    }),
+  );
+}
 
 setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 
-let sheets: WorkbookSheet[] | undefined;
+let book: Workbook | undefined;
+const sheets: {sheet: Worksheet; height: number}[] = [];
 
-answerServer<Step, Buffer | null>(order => {
+answerServer<Step, Uint8Array | null>(order => {
   if (order.step === 'begin') {
-    sheets = [];
+    sheets.splice(0).forEach(({sheet}) => sheet.free());
+    book?.free();
+    book = new Workbook();
     return null;
   }
-  if (!sheets) {
+  if (!book) {
     throw new Error('The process that began this workbook has ended');
   }
-  if (order.step === 'add') {
-    const {part} = order;
-    const {data} = (sheets[part.place] ??= sheetFor(part));
-    data.push(...part.rows.map(row => row.map(workbookCell)));
-    return null;
+  if (order.step === 'end') {
+    return book.saveToBufferSync();
   }
-  return writeExcelFile(sheets.splice(0)).toBuffer();
+  const {part} = order;
+  let open = sheets[part.place];
+  // Sheets stand in the order in which they are added, and a later one may fill first.
+  while (!open) {
+    sheets.push({sheet: book.addWorksheet(), height: 1});
+    open = sheets[part.place];
+  }
+  if (open.height === 1) {
+    addHead(open.sheet, part);
+  }
+  addRows(open.sheet, open.height, part.rows);
+  open.height += part.rows.length;
+  return null;
 });
