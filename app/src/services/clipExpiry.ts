@@ -1,12 +1,13 @@
 // A downloaded clip must not outlive the server's copy. The cache cannot tell a clip from other
 // sound, and an expired one is in no list, so each is written down while it still is.
 import {clipExpiry, type Clip} from '@workplace/core/talk';
+import {turns} from 'lib/turns';
 import {forgetDownload} from './api/media';
 import {readText, writeText} from './device/files';
 
 const FILE = 'clips.json';
 
-let sweeping: Promise<void> = Promise.resolve();
+const inTurn = turns();
 
 /** Notes when these clips expire, and deletes the files of all that have by `now`. */
 export function sweepClips(
@@ -27,5 +28,5 @@ export function sweepClips(
     await writeText('cache', FILE, JSON.stringify(expiries));
   };
   // What fails is tried again at the next sweep.
-  return (sweeping = sweeping.then(sweep).catch(() => {}));
+  return inTurn(sweep).catch(() => {});
 }

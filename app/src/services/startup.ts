@@ -1,5 +1,6 @@
 import {AppState} from 'react-native';
 import {focusManager, onlineManager} from '@tanstack/react-query';
+import {turns} from 'lib/turns';
 import {showLanguage} from 'locales';
 import {currentAccountKey, restoreStore, store, type State} from 'store';
 import {account, accountKeyFor} from 'store/account';
@@ -35,7 +36,7 @@ export async function startUp(): Promise<void> {
 export const workspaceOf = ({account: {serverUrl, me}}: State): string =>
   me ? `${accountKeyFor(serverUrl, me.id)}|${me.company?.id ?? ''}` : '';
 
-let opening: Promise<unknown> = Promise.resolve();
+const inTurn = turns();
 
 /** Loads the current workspace's queue, drafts and stored replies, so that screens can be drawn at once. */
 export function openWorkspace(): Promise<unknown> {
@@ -47,5 +48,5 @@ export function openWorkspace(): Promise<unknown> {
       accountKey && loadItems(accountKey),
     ]);
   };
-  return (opening = opening.then(open, open));
+  return inTurn(open);
 }

@@ -1,18 +1,13 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {localFailure} from 'lib/failure';
+import {turns} from 'lib/turns';
 
 // What must never be lost: the account, the send queue and drafts, as JSON, one record an entry.
 // The query cache lives elsewhere, so that it cannot crowd these out.
 const storage = createAsyncStorage('workplace');
 
-let last: Promise<unknown> = Promise.resolve();
-
 /** Reads and writes happen in the order of the calls, so a read never undoes a later write. */
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const result = last.then(work);
-  last = result.catch(() => {});
-  return result;
-}
+const inTurn = turns();
 
 export async function readStored<Value>(key: string): Promise<Value | null> {
   return JSON.parse((await inTurn(() => storage.getItem(key))) ?? 'null') as Value | null;

@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useMenu} from 'layouts/area';
 import {showToast} from 'lib/toast';
+import {turns} from 'lib/turns';
 import {isOpen, useIsOpen} from 'lib/useIsOpen';
 import {t} from 'locales';
 import {play, stop, whenNotRecording, whenSilent} from 'services/audio/channel';
@@ -12,11 +13,11 @@ const isMuted = (): boolean => store.getState().settings.muted.includes('talk');
 
 /** Plays clips as they arrive, one after another, until the returned function is called. */
 function playArrivals(announced: Set<string>): () => void {
-  let line = Promise.resolve();
+  const inTurn = turns();
   let listening = true;
   let current = '';
 
-  async function playInTurn(id: string, audioUrl: string): Promise<void> {
+  async function playArrival(id: string, audioUrl: string): Promise<void> {
     await whenNotRecording();
     if (listening && isOpen() && !isMuted()) {
       current = audioUrl;
@@ -29,7 +30,7 @@ function playArrivals(announced: Set<string>): () => void {
     if (event.type === 'talk.clip' && isOpen()) {
       // The gateway has shown its banner. A clip that cannot play now stays new in the inbox.
       announced.add(event.id);
-      line = line.then(() => playInTurn(event.id, event.audioUrl)).catch(() => {});
+      inTurn(() => playArrival(event.id, event.audioUrl)).catch(() => {});
     }
   });
   return () => {

@@ -1,6 +1,7 @@
 // The queries that are marked `stored`, kept in one file for one account in one company.
 import {dehydrate, hydrate, type DehydratedState, type Query} from '@tanstack/react-query';
 import {DAY} from '@workplace/core/time';
+import {turns} from 'lib/turns';
 import {namesOn, readText, removeFile, writeText} from 'services/device/files';
 import {queryClient} from './cache';
 
@@ -9,8 +10,8 @@ const FILE = 'queries.json';
 const FORMAT = 1;
 const STORED_LIFE_MS = 45 * DAY;
 
+const inTurn = turns();
 let owner: string | null = null;
-let saving: Promise<void> = Promise.resolve();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 const isStored = ({meta, state}: Query): boolean =>
@@ -38,7 +39,7 @@ export function saveCache(): Promise<void> {
       await writeText('cache', FILE, JSON.stringify({format: FORMAT, owner, queries: settled}));
     }
   };
-  return (saving = saving.then(write).catch(() => {}));
+  return inTurn(write).catch(() => {});
 }
 
 queryClient.getQueryCache().subscribe(({type, query}) => {
@@ -56,8 +57,7 @@ type Saved = Pick<DehydratedState, 'queries'> & {format: number; owner: string};
 /** Gives the cache to one account in one company. What was kept for anyone else is deleted. */
 export async function openCache(nextOwner: string | null): Promise<void> {
   owner = null;
-  await saving;
-  queryClient.clear();
+  await inTurn(() => queryClient.clear());
   const saved = await readText('cache', FILE)
     .then(json => JSON.parse(json ?? 'null') as Saved | null)
     .catch(() => null);

@@ -1,12 +1,13 @@
 // Keeps the device's scheduler equal to what the areas have planned.
 import {showFailure} from 'lib/toast';
+import {turns} from 'lib/turns';
 import {clearShownNotices, scheduleExactly} from 'services/device/notifications';
 import {store} from 'store';
 import {noticesToSchedule, type LocalNotice} from './schedule';
 
 const plans = new Map<string, readonly LocalNotice[]>();
+const inTurn = turns();
 let scheduled: readonly LocalNotice[] | undefined;
-let scheduling: Promise<void> = Promise.resolve();
 
 /** `always` is for a return to the app: the system's permissions may have changed meanwhile. */
 export function reconcile(always = false): void {
@@ -21,7 +22,7 @@ export function reconcile(always = false): void {
       scheduled = notices;
     }
   };
-  scheduling = scheduling.then(apply).catch(showFailure);
+  inTurn(apply).catch(showFailure);
 }
 
 export function plan(source: string, notices: readonly LocalNotice[]): void {
