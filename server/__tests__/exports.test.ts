@@ -33,6 +33,17 @@ test('any text, number and gap comes back from a workbook in its own column', as
   ]);
 });
 
+test('text that looks like the markup of a workbook stays text', async () => {
+  const texts = [
+    '<r>R & D</r>',
+    '<r><t>one</t></r></si><si><r><t>two</t></r>',
+    `<r> _x0041_${'\x1b'.repeat(4980)}</r>`,
+  ];
+  const rows = texts.map(text => [text, 'beside']);
+  const [{data}] = await readBack([{name: 'One', headers: ['Note', 'Next'], rows}]);
+  expect(data.slice(1)).toEqual(texts.map(text => [`${text} `, 'beside']));
+});
+
 test('a workbook has real dates, frozen headers and no formula', async () => {
   const rows = [[{date: '2026-02-28'}, {dateTime: '2026-12-31T18:00:00'}, '=A1']];
   const sheets = [{name: 'One', headers: ['Day', 'Time', 'Note'], rows}];

@@ -26,9 +26,18 @@ function addHead(sheet: Worksheet, first: Part): void {
   );
 }
 
+/**
+ * The library copies a text that is `<r>…</r>` into the file unescaped, where it can displace every
+ * later text. A space at its end prevents that; as rich text, a long one would be refused.
+ */
+const neverMarkup = (cell: string | number): string | number =>
+  typeof cell === 'string' && cell.startsWith('<r>') && cell.endsWith('</r>') ? `${cell} ` : cell;
+
 /** A date needs a format, and so a call of its own. */
 function addRows(sheet: Worksheet, top: number, rows: Cell[][]): void {
-  const values = rows.map(row => row.map(cell => (typeof cell === 'object' ? undefined : cell)));
+  const values = rows.map(row =>
+    row.map(cell => (typeof cell === 'object' ? undefined : neverMarkup(cell))),
+  );
   sheet.writeRowMatrix(top, 0, values).free();
   rows.forEach((row, index) =>
     row.forEach((cell, column) => {
