@@ -2,10 +2,14 @@
 // Each call returns a new handle, and the workbook's memory is used again only once all are freed.
 import {constants, setPriority} from 'node:os';
 import {ExcelDateTime, Format, Workbook, type Worksheet} from 'wasm-xlsxwriter';
+import {exportRefusals} from '@workplace/core/exports';
 import {answerServer} from '../otherProcess';
 import {plain, type Cell, type Part} from './sheet';
 
 export type Step = {step: 'begin'} | {step: 'add'; part: Part} | {step: 'end'};
+
+/** Excel's limit for one sheet. */
+const MAX_ROWS = 2 ** 20;
 
 const BOLD = new Format().setBold();
 const DATE = new Format().setNumFormat('yyyy-mm-dd');
@@ -75,6 +79,9 @@ answerServer<Step, Uint8Array | null>(order => {
   while (!open) {
     sheets.push({sheet: book.addWorksheet(), height: 1});
     open = sheets[part.place];
+  }
+  if (open.height + part.rows.length > MAX_ROWS) {
+    throw exportRefusals.exportTooLarge();
   }
   if (open.height === 1) {
     addHead(open.sheet, part);
