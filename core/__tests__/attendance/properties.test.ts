@@ -123,6 +123,21 @@ test(
 );
 
 test(
+  "a punch's verdict does not depend on where the others were made",
+  always(({rulebook, facts, now}) => {
+    const unplaced = {
+      ...facts,
+      punches: facts.punches.map(one => ({...one, lat: null, lng: null})),
+    };
+    const verdicts = among =>
+      facts.punches
+        .map(punch => judgePunch(rulebook, among, punch, now))
+        .map(({day, judged}) => [day.date, judged]);
+    expect(verdicts(unplaced)).toEqual(verdicts(facts));
+  }),
+);
+
+test(
   'a date judged alone, from the facts within its reach, is what it is in a longer range',
   always(({rulebook, facts, range, now}) => {
     const alone = datesIn(range).flatMap(date => {

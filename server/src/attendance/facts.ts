@@ -121,6 +121,15 @@ const barePunch = (row: [...PackedPunch, ...unknown[]]): PunchFact => ({
   closureId: row[5],
 });
 
+const timedPunch = (row: [string, PunchKind, number, string | null]): PunchFact => ({
+  id: row[0],
+  kind: row[1],
+  at: row[2],
+  lat: null,
+  lng: null,
+  closureId: row[3],
+});
+
 export type NotedPunch = PunchFact & Pick<PunchRow, 'accuracyM' | 'flags' | 'note'>;
 
 const notedPunch = (row: [...PackedPunch, number | null, string, string | null]): NotedPunch =>
@@ -164,7 +173,12 @@ const factsLoader =
 /** What the judge needs for up to a few hundred people, in four queries. */
 export const loadFacts = factsLoader(packedLoader(BARE, barePunch));
 
-/** The same with what an export shows of each punch. */
+/** The same without positions: enough to place and pair the punches, and to judge one more. */
+export const loadTimedFacts = factsLoader(
+  packedLoader(['id', 'kind', 'at', 'closureId'], timedPunch),
+);
+
+/** The same as `loadFacts` with what an export shows of each punch. */
 export const loadNotedFacts = factsLoader(
   packedLoader([...BARE, 'accuracyM', 'flags', 'note'], notedPunch),
 );

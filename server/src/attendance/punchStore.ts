@@ -12,7 +12,7 @@ import {
 import {toIso} from '@workplace/core/time';
 import type {Reader, Transaction} from '../db/database';
 import {prepared} from '../db/prepared';
-import {loadFacts} from './facts';
+import {loadTimedFacts} from './facts';
 import {holdPolicy, type Policy} from './policy';
 import type {PunchRow} from './tables';
 
@@ -63,6 +63,7 @@ export const insertPunch = prepared((sql, row: PunchRow) =>
   }),
 );
 
+/** Their punches have no positions, which bear on no other punch's verdict. */
 export async function factsAround(
   reader: Reader,
   policy: Policy,
@@ -70,7 +71,7 @@ export async function factsAround(
   at: number,
 ): Promise<Facts> {
   const range = rangeAround(policy.rulebook, {assignments: policy.assignmentsOf(userId)}, at);
-  return (await loadFacts(reader, policy, [userId], range))(userId);
+  return (await loadTimedFacts(reader, policy, [userId], range))(userId);
 }
 
 export function punchAmong(policy: Policy, facts: Facts, row: PunchRow): Punch {
