@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {refuse, type ParsedOf} from '@workplace/core';
 import {
   afterCadence,
@@ -17,7 +16,7 @@ import {toIso} from '@workplace/core/time';
 import type {Actor} from '../accounts/actor';
 import {requireMembers} from '../companies/queries';
 import type {Transaction} from '../db/database';
-import {createOnce} from '../db/records';
+import {createOnce, risingId} from '../db/records';
 import {changeCustomer, findCustomer, lockCustomer} from './access';
 import {tellAssignee} from './assignment';
 import {refuseDuplicate} from './duplicates';
@@ -75,12 +74,6 @@ async function edited(
   return edit.nextFollowUpAt === undefined || (!edit.nextFollowUpAt && !before.nextFollowUpAt)
     ? customer
     : afterChoice(customer, edit.nextFollowUpAt, actOf(actor));
-}
-
-/** A UUID of version 7. Starting with the time, many of them share the pages of an index. */
-function risingId(): string {
-  const time = Date.now().toString(16).padStart(12, '0');
-  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
 }
 
 /** A new customer's fields, with what follows from them. */

@@ -33,7 +33,16 @@ export function setCommonHeaders(response: ServerResponse): void {
 
 /** What holds for every request, whatever its route. */
 export async function guard(app: FastifyInstance, settings: Settings): Promise<void> {
-  await app.register(rateLimit, {global: false, cache: 50_000});
+  await app.register(rateLimit, {
+    global: false,
+    cache: 50_000,
+    // Only a refusal tells of the limit.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+  });
   app.addHook('onRequest', (request, reply, next) => {
     setCommonHeaders(reply.raw);
     next(settings.standIn && !isLocal(request) ? localOnly() : undefined);

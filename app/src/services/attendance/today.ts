@@ -1,5 +1,5 @@
 import {onlineManager, type UseQueryResult} from '@tanstack/react-query';
-import {v4 as uuid} from 'uuid';
+import {v7 as uuid} from 'uuid';
 import {currentDay, type Day, type LedgerPunch, type PunchInput} from '@workplace/core/attendance';
 import {SECOND, toIso} from '@workplace/core/time';
 import {useNow} from 'lib/useNow';
@@ -42,6 +42,7 @@ export interface Tapped extends Pick<PunchInput, 'kind' | 'note' | 'photoUrl'> {
 
 /** Stores a punch on the device, from where it is sent, and returns its id. */
 export async function makePunch({tappedAt, fix, ...said}: Tapped): Promise<string> {
+  // Ids that rise with time share pages of the server's index, which a rush then writes fewer of.
   const id = uuid();
   const {lat, lng, accuracyM, mocked} = fix;
   await enqueue(queuedPunch, {
