@@ -1,6 +1,7 @@
 // The search index's format. Each customer has a position, and positions fall into blocks. A row
 // names the customers of one block that have one key, so that a common word is a few dozen rows
 // and new customers touch only the newest block's pages.
+import {sql, type RawBuilder} from 'kysely';
 import {insertRows} from '../db/bulk';
 import type {Transaction} from '../db/database';
 import {preparedByShape} from '../db/prepared';
@@ -29,6 +30,10 @@ const slotAt = (slots: string, index: number): number =>
 
 export const positionsIn = (block: number, slots: string): number[] =>
   Array.from({length: slots.length / 2}, (_, index) => block * BLOCK + slotAt(slots, 2 * index));
+
+/** Aggregates over rows of one block: their slots together, and how many those are. */
+export const allSlots = (): RawBuilder<string> => sql`string_agg(slots, '')`;
+export const slotCount = (): RawBuilder<number> => sql`sum(octet_length(slots)) / 2`;
 
 const marks = new Uint8Array(BLOCK);
 
@@ -71,16 +76,16 @@ export function addPostings(
   return insertRows(tx, table, [...rows.values()], append);
 }
 
-const dropLast = preparedByShape((table: PostingTable, sql, row: PostingRow) =>
-  sql
+const dropLast = preparedByShape((table: PostingTable, db, row: PostingRow) =>
+  db
     .deleteFrom(table)
     .where('block', '=', row.block)
     .where('key', '=', row.key)
     .where('slots', '=', row.slots),
 );
 
-const dropOne = preparedByShape((table: PostingTable, sql, row: PostingRow) =>
-  sql
+const dropOne = preparedByShape((table: PostingTable, db, row: PostingRow) =>
+  db
     .updateTable(table)
     .set(({fn, val}) => ({slots: fn<string>('replace', ['slots', val(row.slots), val('')])}))
     .where('block', '=', row.block)

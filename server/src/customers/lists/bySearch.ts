@@ -6,11 +6,11 @@ import {preparedByShape} from '../../db/prepared';
 import {isShort, listByName} from './byName';
 import {matching} from './matching';
 import {packedCustomer, type Packed} from './packed';
-import {FEW, inScope, onShelf, pageSizeOf, unindexed} from './view';
+import {FEW, inScope, onShelf, SEARCH_PAGE_SIZE, unindexed} from './view';
 import type {Shape, Start, Values, View} from './view';
 
 /** One more than a page, which shows that there is another. */
-const WANTED = pageSizeOf(1) + 1;
+const WANTED = SEARCH_PAGE_SIZE + 1;
 
 /** To know that there are no more, the whole index must be read. */
 const MOST_SORTED = 100;

@@ -1,10 +1,9 @@
 // Which customers of a view have every word, read from the search index.
-import {sql, type RawBuilder} from 'kysely';
 import type {Reader} from '../../db/database';
 import {isAmong} from '../../db/json';
 import {prepared} from '../../db/prepared';
 import {holdingKey} from '../filing';
-import {BLOCK, blockOf, inBoth, positionsIn} from '../postings';
+import {allSlots, BLOCK, blockOf, inBoth, positionsIn, slotCount} from '../postings';
 import type {View} from './view';
 
 /** A view that holds this share of its blocks has too few of their matches outside it to be worth reading. */
@@ -18,14 +17,12 @@ interface Holders {
 const blocksHeld = prepared((db, args: Holders & {newest: number}) =>
   db
     .selectFrom('customerHoldings')
-    .select(['block', sql<number>`sum(octet_length(slots)) / 2`.as('count')])
+    .select(['block', slotCount().as('count')])
     .where('key', 'in', [args.key, args.lastKey])
     .where('block', '<=', args.newest)
     .groupBy('block')
     .orderBy('block', 'desc'),
 );
-
-const allSlots = (): RawBuilder<string> => sql`string_agg(slots, '')`;
 
 const slotsHeld = prepared((db, args: Holders & {blocks: string}, dialect) =>
   db

@@ -16,7 +16,9 @@ export type Condition = RawBuilder<SqlBool>;
 export const FEW = 300;
 
 /** A search is asked again as each letter is typed, so it sends what fills a screen or two. */
-export const pageSizeOf = (words = 0): number => (words > 0 ? 20 : PAGE_SIZE);
+export const SEARCH_PAGE_SIZE = 20;
+
+export const pageSizeOf = (words = 0): number => (words > 0 ? SEARCH_PAGE_SIZE : PAGE_SIZE);
 
 /** The last row of the page before, or empty texts. */
 export interface Start {
